@@ -1,0 +1,3 @@
+export type SyncTable = never;
+
+export const sync = ``;

@@ -1,0 +1,3 @@
+export type AccountTable = never;
+
+export const accounts = ``;

@@ -1,0 +1,3 @@
+export type PeopleTable = never;
+
+export const people = ``;

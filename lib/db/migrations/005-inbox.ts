@@ -1,0 +1,3 @@
+export type InboxTable = never;
+
+export const inbox = ``;
