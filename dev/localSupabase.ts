@@ -1,0 +1,44 @@
+import { execFileSync } from 'node:child_process';
+
+export interface LocalSupabase {
+  url: string;
+  anonKey: string;
+  dbUrl: string;
+  /** Where the fake push sender and the tile server listen: beside the API, so that two checkouts never collide. */
+  pushPort: number;
+  tilePort: number;
+}
+
+const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
+
+/** The addresses come from the CLI and never from .env, so that no test can reach a hosted project. */
+export function localSupabase(): LocalSupabase {
+  const output = execFileSync('supabase', ['status', '-o', 'json'], { encoding: 'utf8', stdio: 'pipe' });
+  const status: Record<string, string> = JSON.parse(output);
+  for (const address of [status.API_URL, status.DB_URL]) {
+    const { hostname } = new URL(address);
+    if (!LOOPBACK.includes(hostname)) throw new Error(`Refusing to use ${hostname}: it is not this computer.`);
+  }
+  const port = Number(new URL(status.API_URL).port);
+  return {
+    url: status.API_URL,
+    anonKey: status.ANON_KEY,
+    dbUrl: status.DB_URL,
+    pushPort: port + 20,
+    tilePort: port + 21,
+  };
+}
+
+async function isRunning(): Promise<boolean> {
+  try {
+    const { url, anonKey } = localSupabase();
+    return (await fetch(`${url}/auth/v1/settings`, { headers: { apikey: anonKey } })).ok;
+  } catch {
+    return false;
+  }
+}
+
+export async function startLocalSupabase(): Promise<LocalSupabase> {
+  if (!(await isRunning())) execFileSync('supabase', ['start'], { stdio: ['ignore', 'ignore', 'inherit'] });
+  return localSupabase();
+}
