@@ -11,8 +11,7 @@ export interface LocalSupabase {
 
 const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
 
-/** The addresses come from the CLI and never from .env, so that no test can reach a hosted project. */
-export function localSupabase(): LocalSupabase {
+function readAddresses(): LocalSupabase {
   const output = execFileSync('supabase', ['status', '-o', 'json'], { encoding: 'utf8', stdio: 'pipe' });
   const status: Record<string, string> = JSON.parse(output);
   for (const address of [status.API_URL, status.DB_URL]) {
@@ -28,6 +27,11 @@ export function localSupabase(): LocalSupabase {
     tilePort: port + 21,
   };
 }
+
+let addresses: LocalSupabase | undefined;
+
+/** The addresses come from the CLI and never from .env, so that no test can reach a hosted project. */
+export const localSupabase = (): LocalSupabase => (addresses ??= readAddresses());
 
 async function isRunning(): Promise<boolean> {
   try {
