@@ -1,0 +1,140 @@
+import type { LatLng } from '@/lib/base/types';
+
+/** Web Mercator, with the world one unit square. `x` runs on past 0 and 1, so that panning meets no seam. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** The point in the middle of the map, and how closely it is seen. */
+export interface Camera extends Point {
+  zoom: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** How much of the map's top and bottom is covered by other things. */
+export interface Insets {
+  top: number;
+  bottom: number;
+}
+
+export const TILE_SIZE = 256;
+export const MIN_ZOOM = 0;
+export const MAX_ZOOM = 19;
+export const DISTRICT_ZOOM = 14.5;
+export const STREET_ZOOM = 16;
+
+/** Things are drawn this far beyond the map's edges, so that a drag finds them already there. */
+export const OVERSCAN = 160;
+
+const MAX_LATITUDE = 85.0511287798;
+const RADIANS = Math.PI / 180;
+const FIT_MARGIN = 64;
+
+export function clamp(value: number, low: number, high: number): number {
+  'worklet';
+  return Math.min(high, Math.max(low, value));
+}
+
+/** The width of the whole world on screen. */
+export function worldSize(zoom: number): number {
+  'worklet';
+  return TILE_SIZE * 2 ** zoom;
+}
+
+export function project({ lat, lng }: LatLng): Point {
+  const sine = Math.sin(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS);
+  return { x: lng / 360 + 0.5, y: 0.5 - Math.atanh(sine) / (2 * Math.PI) };
+}
+
+export function unproject({ x, y }: Point): LatLng {
+  return {
+    lat: Math.atan(Math.sinh((0.5 - clamp(y, 0, 1)) * 2 * Math.PI)) / RADIANS,
+    lng: (x - Math.floor(x) - 0.5) * 360,
+  };
+}
+
+/** The same meridian, in whichever copy of the world is closest to `near`. */
+export const nearestCopy = (x: number, near: number): number => x + Math.round(near - x);
+
+/** Follows a finger that moved so far on screen. */
+export function panBy({ x, y, zoom }: Camera, right: number, down: number): Camera {
+  'worklet';
+  const world = worldSize(zoom);
+  return { x: x - right / world, y: clamp(y - down / world, 0, 1), zoom };
+}
+
+/** What lies under a spot on screen, measured from the map's top left corner. */
+export function pointAt(camera: Camera, size: Size, left: number, top: number): Point {
+  'worklet';
+  const world = worldSize(camera.zoom);
+  return { x: camera.x + (left - size.width / 2) / world, y: camera.y + (top - size.height / 2) / world };
+}
+
+/** Zooms by some levels while `fixed` stays where it is on screen. */
+export function zoomAbout(camera: Camera, levels: number, fixed: Point): Camera {
+  'worklet';
+  const zoom = clamp(camera.zoom + levels, MIN_ZOOM, MAX_ZOOM);
+  const shrink = 2 ** (camera.zoom - zoom);
+  return { x: fixed.x + (camera.x - fixed.x) * shrink, y: clamp(fixed.y + (camera.y - fixed.y) * shrink, 0, 1), zoom };
+}
+
+/** Part of the way from one camera to another, such that everything on screen travels in a straight line. */
+export function partWay(from: Camera, to: Camera, share: number): Camera {
+  'worklet';
+  if (share >= 1) return to;
+  const levels = to.zoom - from.zoom;
+  const travelled = Math.abs(levels) < 1e-6 ? share : (1 - 2 ** (-levels * share)) / (1 - 2 ** -levels);
+  return {
+    x: from.x + (to.x - from.x) * travelled,
+    y: from.y + (to.y - from.y) * travelled,
+    zoom: from.zoom + levels * share,
+  };
+}
+
+/** The shortest stretch of longitude that holds every point, which may cross the antimeridian. */
+function eastWestSpan(points: readonly Point[]): [west: number, east: number] {
+  const sorted = Float64Array.from(points, ({ x }) => x - Math.floor(x)).sort();
+  let span: [number, number] = [sorted[0], sorted[sorted.length - 1]];
+  for (let index = 1; index < sorted.length; index++) {
+    if (sorted[index - 1] + 1 - sorted[index] < span[1] - span[0]) span = [sorted[index], sorted[index - 1] + 1];
+  }
+  return span;
+}
+
+/** Shows one or more points in the uncovered part of the map, no closer than `closest`. */
+export function fitCamera(points: readonly Point[], size: Size, insets: Insets, closest: number): Camera {
+  const [west, east] = eastWestSpan(points);
+  const north = points.reduce((least, { y }) => Math.min(least, y), 1);
+  const south = points.reduce((most, { y }) => Math.max(most, y), 0);
+  const zoomToHold = (span: number, room: number) =>
+    span > 0 ? Math.log2(Math.max(FIT_MARGIN, room - 2 * FIT_MARGIN) / (span * TILE_SIZE)) : Infinity;
+  const zoom = clamp(
+    Math.min(zoomToHold(east - west, size.width), zoomToHold(south - north, size.height - insets.top - insets.bottom)),
+    MIN_ZOOM,
+    closest,
+  );
+  return panBy({ x: (west + east) / 2, y: (north + south) / 2, zoom }, 0, (insets.top - insets.bottom) / 2);
+}
+
+/** Whether a point is on the map, or within `margin` of its edges. */
+export function isInView(point: Point, camera: Camera, size: Size, margin: number): boolean {
+  const world = worldSize(camera.zoom);
+  return (
+    Math.abs(point.y - camera.y) * world <= size.height / 2 + margin &&
+    Math.abs(nearestCopy(point.x, camera.x) - camera.x) * world <= size.width / 2 + margin
+  );
+}
+
+/** How far from the origin the camera may stray on screen. */
+export const ORIGIN_REACH = 8192;
+
+/** Views are placed in 32-bit floats, which are pixels out at street level unless measured from somewhere close. */
+export function originFor(camera: Camera, current: Point): Point {
+  const strayed = Math.hypot(camera.x - current.x, camera.y - current.y) * worldSize(camera.zoom);
+  return strayed <= ORIGIN_REACH ? current : { x: camera.x, y: camera.y };
+}
