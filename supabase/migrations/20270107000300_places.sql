@@ -8,12 +8,11 @@ return floor((lat + 90) * per_degree)::int * (360 * per_degree)::int
 
 -- The cell of a point and those up to `steps` away, across the date line too.
 create function private.grid_cells_near(lat float8, lng float8, per_degree float8, steps int) returns setof int
-language sql immutable parallel safe
-begin atomic
+language sql immutable parallel safe as $$
   select (centre / width + north) * width + (centre + width + east) % width
   from private.grid_cell(lat, lng, per_degree) centre, cast(360 * per_degree as int) width,
     generate_series(-steps, steps) north, generate_series(-steps, steps) east;
-end;
+$$;
 
 -- The catalogue: OpenStreetMap's food places, written by `npm run places:load` alone. Users' own places are never here.
 create table public.places (
