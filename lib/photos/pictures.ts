@@ -40,9 +40,19 @@ export const PICTURES_FOLDER = 'pictures';
 export const picturePath = (pictureId: string, size: PhotoSize): string =>
   `${PICTURES_FOLDER}/${pictureId}${size === 'small' ? '.small' : ''}.jpg`;
 
+export const ARRIVALS_FOLDER = `${PICTURES_FOLDER}/arriving`;
+
+/** The picked file as it came, EXIF and all. It is kept only until it has been re-encoded. */
+export const arrivalPath = (pictureId: string): string => `${ARRIVALS_FOLDER}/${pictureId}`;
+
 /** Replaces what `holder` keeps from being cleaned up. */
 export async function holdPictures(tx: Transaction, holder: string, pictureIds: Iterable<string>): Promise<void> {
   await tx.run('DELETE FROM pictureHolds WHERE holder = ?', [holder]);
   await tx.run('INSERT OR IGNORE INTO pictureHolds SELECT ?, value FROM json_each(?)', [holder, anyOf(pictureIds)]);
   tx.touch('pictureHolds');
 }
+
+/** SQL for a row of `pictures`: a photo shows it, or something holds it. */
+export const PICTURE_IN_USE = `(
+  EXISTS (SELECT 1 FROM photos WHERE photos.pictureId = pictures.id AND photos.deletedAt IS NULL)
+  OR pictures.id IN (SELECT pictureId FROM pictureHolds))`;
