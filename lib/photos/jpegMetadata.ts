@@ -1,3 +1,5 @@
+import { joinBytes } from '@/lib/base/bytes';
+
 const START_OF_SCAN = 0xda;
 
 // APP1 holds EXIF and XMP, APP13 holds IPTC, and 0xfe is a comment. The colour profile, in APP2, stays.
@@ -12,15 +14,5 @@ export function withoutMetadata(jpeg: Uint8Array): Uint8Array {
     if (!METADATA_MARKERS.includes(jpeg[at + 1])) kept.push(jpeg.subarray(at, end));
     at = end;
   }
-  kept.push(jpeg.subarray(at));
-
-  const length = kept.reduce((sum, part) => sum + part.length, 0);
-  if (length === jpeg.length) return jpeg;
-  const bare = new Uint8Array(length);
-  let filled = 0;
-  for (const part of kept) {
-    bare.set(part, filled);
-    filled += part.length;
-  }
-  return bare;
+  return joinBytes([...kept, jpeg.subarray(at)]);
 }
