@@ -16,6 +16,7 @@ export function memoryFiles(): FileStore {
     },
     write: async (path, bytes) => void files.set(path, bytes),
     exists: async (path) => files.has(path),
+    size: async (path) => files.get(path)?.length ?? 0,
     remove: async (paths) => paths.forEach((path) => files.delete(path)),
     list: async (folder) => [...files.keys()].filter((path) => path.startsWith(`${folder}/`)),
     uri: async (path) => (files.has(path) ? `memory:${path}` : null),

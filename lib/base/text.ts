@@ -46,3 +46,6 @@ export const clip = (text: string, most: number): string =>
 /** Trims, and drops what no database can hold: NUL, and half of a surrogate pair. */
 export const tidy = (text: string): string =>
   text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff\0]/g, '$1').trim();
+
+/** "You · Today · 850 m", leaving out what is unknown. */
+export const dotted = (...parts: (string | null | undefined | false)[]): string => parts.filter(Boolean).join(' · ');

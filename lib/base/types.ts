@@ -1,4 +1,5 @@
-export type Verdict = 'gem' | 'disappointment';
+export const VERDICTS = ['gem', 'disappointment'] as const;
+export type Verdict = (typeof VERDICTS)[number];
 export type VerdictFilter = Verdict | 'all';
 export type Audience = 'followers' | 'private';
 

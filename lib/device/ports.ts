@@ -4,6 +4,8 @@ export interface FileStore {
   /** Whole or not at all. Makes missing folders. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   exists(path: string): Promise<boolean>;
+  /** In bytes, and 0 if there is no such file. */
+  size(path: string): Promise<number>;
   /** A file that is already gone is no error. */
   remove(paths: readonly string[]): Promise<void>;
   /** The full relative path of every file under a folder, at any depth. */

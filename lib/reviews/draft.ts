@@ -28,7 +28,7 @@ export interface Draft extends DraftFields {
   photos: DraftPhoto[];
   coverPhotoId: string | null;
   /** The review as it was opened, or null for a new meal. */
-  opened: { published: boolean; photos: DraftPhoto[] } | null;
+  opened: { published: boolean; visitedOn: CalendarDate; photos: DraftPhoto[] } | null;
   dirty: boolean;
 }
 

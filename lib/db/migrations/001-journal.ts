@@ -36,6 +36,7 @@ const PLACE_COLUMNS = `
 // them, so a row shows once its parent is there.
 export const journal = `
 CREATE TABLE places (${PLACE_COLUMNS}, ${SYNC_MARKS}, CHECK ((lat IS NULL) = (lng IS NULL)));
+CREATE INDEX placesByPin ON places (lat, lng);
 
 -- Places met in search, on the wall or in the Inbox that are not part of the journal.
 CREATE TABLE seenPlaces (${PLACE_COLUMNS});

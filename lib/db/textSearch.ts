@@ -1,0 +1,62 @@
+import { fold } from '@/lib/base/text';
+import { condition, every, some, type Condition } from './conditions';
+import type { Reader } from './database';
+
+// Shorter words are one letter away from too many others.
+const SHORTEST_WITH_TYPO = 4;
+const LONGEST_WITH_TYPO = 30;
+
+// Thai, Lao, Burmese, Khmer, Japanese and Chinese put no spaces between words.
+const UNSPACED_SCRIPT = /[\u0e00-\u109f\u1780-\u17ff\u3040-\u9fff]/;
+
+const literal = (letter: string) => ('*?['.includes(letter) ? `[${letter}]` : letter);
+
+/** GLOB patterns for a wrong, extra or missing letter at `at`. */
+function slipsAt(letters: string[], at: number): string[] {
+  const before = letters.slice(0, at).join('');
+  const after = letters.slice(at + 1).join('');
+  return [`${before}?${after}`, before + after, `${before}?${letters[at]}${after}`];
+}
+
+const swapAt = (letters: string[], at: number) =>
+  [...letters.slice(0, at), letters[at + 1], letters[at], ...letters.slice(at + 2)].join('');
+
+/** A word in `column` starts with `word`, give or take one typo. */
+function nearly(column: string, word: string): Condition {
+  const typed = Array.from(word);
+  const letters = typed.map(literal);
+  const middle = Math.floor(typed.length / 2);
+  const start = UNSPACED_SCRIPT.test(word) ? '' : ' ';
+  const text = `(' ' || ${column})`;
+  const holds = (part: string) => condition(`instr(${text}, ?)`, part);
+  const typoBetween = (from: number, to: number) => {
+    const patterns = new Set<string>();
+    for (let at = from; at < to; at++) {
+      for (const pattern of slipsAt(letters, at)) patterns.add(pattern);
+      if (at + 1 < to) patterns.add(swapAt(letters, at));
+    }
+    return some(...[...patterns].map((pattern) => condition(`${text} GLOB ?`, `*${start}${pattern}*`)));
+  };
+  // A typo leaves one half of the word whole, and looking for that half first spares most rows the patterns.
+  return some(
+    every(holds(start + typed.slice(0, middle).join('')), typoBetween(middle, typed.length)),
+    every(holds(typed.slice(middle).join('')), typoBetween(0, middle)),
+    holds(start + swapAt(typed, middle - 1)),
+  );
+}
+
+/**
+ * The condition that every word of `query` is in one of these folded columns. A word found nowhere in `rows`, which
+ * is a FROM and a WHERE clause, is taken to hold a typo. SQLite does the work, so there is no index to build at launch.
+ */
+export async function matchingText(db: Reader, rows: string, columns: string[], query: string): Promise<Condition> {
+  const words = new Set(fold(query).split(' ').filter(Boolean));
+  const matches = [...words].map(async (word) => {
+    const exactly = some(...columns.map((column) => condition(`instr(${column}, ?)`, word)));
+    const { length } = Array.from(word);
+    if (length < SHORTEST_WITH_TYPO || length > LONGEST_WITH_TYPO) return exactly;
+    const found = await db.first(`SELECT 1 ${rows} AND ${exactly.sql} LIMIT 1`, exactly.params);
+    return found ? exactly : some(...columns.map((column) => nearly(column, word)));
+  });
+  return every(...(await Promise.all(matches)));
+}
