@@ -3,7 +3,9 @@ import { execFileSync } from 'node:child_process';
 export interface LocalSupabase {
   url: string;
   anonKey: string;
+  serviceKey: string;
   dbUrl: string;
+  mailpitUrl: string | undefined;
   /** Where the fake push sender and the tile server listen: beside the API, so that two checkouts never collide. */
   pushPort: number;
   tilePort: number;
@@ -22,7 +24,9 @@ function readAddresses(): LocalSupabase {
   return {
     url: status.API_URL,
     anonKey: status.ANON_KEY,
+    serviceKey: status.SERVICE_ROLE_KEY,
     dbUrl: status.DB_URL,
+    mailpitUrl: status.MAILPIT_URL,
     pushPort: port + 20,
     tilePort: port + 21,
   };

@@ -58,3 +58,11 @@ create policy "People remove their own avatar" on storage.objects for delete to 
   using (bucket_id = 'avatars' and (storage.foldername(name))[1] = (select auth.uid())::text);
 
 create index users_by_avatar on public.users (avatar_key) where avatar_key is not null;
+
+-- Sees past blocks, which hide a profile but do not free its handle.
+create function public.is_handle_free(wanted text) returns boolean
+language sql stable security definer set search_path = '' as $$
+  select not exists (select from public.users where handle = wanted and id <> auth.uid())
+$$;
+revoke all on function public.is_handle_free from public;
+grant execute on function public.is_handle_free to authenticated;
