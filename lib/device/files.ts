@@ -33,6 +33,7 @@ export const files: FileStore = {
   read: (path) => fileAt(path).bytes(),
   write: (path, bytes) => createWhole(path, (unfinished) => unfinished.write(bytes)),
   exists: async (path) => fileAt(path).exists,
+  size: async (path) => fileAt(path).size ?? 0,
   async remove(paths) {
     for (const file of paths.map(fileAt)) if (file.exists) file.delete();
   },

@@ -46,6 +46,7 @@ export const files: FileStore = {
   },
   write: (path, bytes) => put(path, new Blob([bytes as Uint8Array<ArrayBuffer>])),
   exists: async (path) => (await look((store) => store.count(path))) > 0,
+  size: async (path) => (await blobAt(path))?.size ?? 0,
   remove: (paths) => change(paths, (store, path) => store.delete(path)),
   list: async (folder) =>
     (await look((store) => store.getAllKeys(IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`)))).map(String),

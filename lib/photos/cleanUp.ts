@@ -6,19 +6,13 @@ import type { Services } from '@/lib/services';
 import { arrivalPath, ARRIVALS_FOLDER, PICTURE_IN_USE, PICTURES_FOLDER } from './pictures';
 import { pictureFiles } from './store';
 
-/** Long enough for a new picture to be referred to, and for a removal to be undone. */
+/** Long enough for a new picture to be referred to. Undo needs none: a draft holds what it has had. */
 export const GRACE_MS = 60_000;
 
 // Set while files and rows disagree, so that the whole folder is searched only after the app was ended at such a time.
 const UNTIDY_KEY = 'pictures.untidy';
 
 const inTurn = createLane();
-const sparedUntil = new Map<string, Instant>();
-
-/** Keeps pictures that have just been removed, for as long as Undo may bring them back. */
-export function spareForUndo({ clock }: Services, pictureIds: readonly string[]): void {
-  for (const id of pictureIds) sparedUntil.set(id, clock.now() + GRACE_MS);
-}
 
 const pictureIdOf = (path: string) => path.slice(path.lastIndexOf('/') + 1).split('.')[0];
 
@@ -51,15 +45,14 @@ export function changePictureFiles<T>(services: Services, work: () => Promise<T>
 
 // An original is kept while its edit renders or is part of a meal being written. Once that is saved, it goes.
 async function findUnused(db: Reader, now: Instant): Promise<string[]> {
-  for (const [id, until] of sparedUntil) if (until <= now) sparedUntil.delete(id);
   const unused = await db.all<{ id: string }>(
     `WITH inHand AS (
        SELECT id, baseId FROM pictures
-       WHERE state = 'rendering' OR createdAt > ? OR id IN ${ANY_OF} OR id IN (SELECT pictureId FROM pictureHolds))
+       WHERE state = 'rendering' OR createdAt > ? OR id IN (SELECT pictureId FROM pictureHolds))
      SELECT id FROM pictures
      WHERE NOT ${PICTURE_IN_USE}
        AND id NOT IN (SELECT id FROM inHand UNION SELECT baseId FROM inHand WHERE baseId IS NOT NULL)`,
-    [now - GRACE_MS, anyOf(sparedUntil.keys())],
+    [now - GRACE_MS],
   );
   return unused.map(({ id }) => id);
 }

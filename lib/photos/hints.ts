@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import { calendarDate, isCalendarDate } from '@/lib/base/dates';
 import type { CalendarDate, Instant, LatLng } from '@/lib/base/types';
 import type { ExifTags } from '@/lib/device/pickedPhoto';
 import type { DraftPhoto } from '@/lib/reviews/draft';
@@ -9,8 +9,7 @@ const EARLIEST = '2001-01-01';
 function dateIn({ DateTimeOriginal: stamp }: ExifTags, now: Instant): CalendarDate | undefined {
   if (typeof stamp !== 'string') return undefined;
   const date = stamp.slice(0, 10).replace(/:/g, '-');
-  const day = dayjs(date);
-  return day.format('YYYY-MM-DD') === date && date >= EARLIEST && !day.isAfter(now) ? date : undefined;
+  return isCalendarDate(date) && date >= EARLIEST && date <= calendarDate(now) ? date : undefined;
 }
 
 /** Android signs its degrees. iOS leaves the sign to the letter beside them. */

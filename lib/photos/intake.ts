@@ -1,5 +1,6 @@
 import { createLane } from '@/lib/base/async';
 import { UserError } from '@/lib/base/errors';
+import { ANY_OF, anyOf } from '@/lib/db/driver';
 import { putRecords } from '@/lib/db/table';
 import { NotAnImage, type Jpeg, type Reencode } from '@/lib/device/jpegSizes';
 import type { Services } from '@/lib/services';
@@ -23,10 +24,8 @@ export interface Intake {
   receive(arrivals: readonly Arrival[]): Promise<void>;
   /** Re-encodes what has arrived, in order and one at a time, until nothing is left. */
   work(): Promise<void>;
+  cancel(pictureIds: readonly string[]): Promise<void>;
 }
-
-/** For this long a new picture counts as wanted, since the draft may not have put its hold on it yet. */
-const SETTLING_MS = 1500;
 
 const DECODING_KEY = 'pictures.decoding';
 const MOST_TRIES = 3;
@@ -37,20 +36,21 @@ export function createIntake(services: Services, device: IntakeDevice): Intake {
   const workInTurn = createLane();
   const copies = new Map<string, Promise<void>>();
 
-  const giveUp = (id: string, { named }: { named: boolean }) =>
-    db.write((tx) => {
-      tx.touch('pictures', [id]);
-      return tx.run(`UPDATE pictures SET state = 'unreadable', sourceName = iif(?, sourceName, NULL) WHERE id = ?`, [
-        Number(named),
-        id,
-      ]);
+  const giveUp = (ids: readonly string[], { named }: { named: boolean }) =>
+    db.write(async (tx) => {
+      tx.touch('pictures', ids);
+      await tx.run(
+        `UPDATE pictures SET state = 'unreadable', sourceName = iif(?, sourceName, NULL)
+         WHERE state = 'arriving' AND id IN ${ANY_OF}`,
+        [Number(named), anyOf(ids)],
+      );
     });
 
   async function copy({ pictureId, uri }: Arrival): Promise<void> {
     try {
       await device.copyIntoFiles(uri, arrivalPath(pictureId));
     } catch (cause) {
-      await giveUp(pictureId, { named: false });
+      await giveUp([pictureId], { named: false });
       throw new UserError('photos.noSpace', {}, { cause });
     }
   }
@@ -90,21 +90,20 @@ export function createIntake(services: Services, device: IntakeDevice): Intake {
     }
   }
 
-  // A picture that was removed while it waited is passed over. It is taken up again if the removal is undone.
+  // The pictures of a meal that was discarded are passed over.
   const nextWanted = () =>
     db.first<{ id: string }>(
-      `SELECT id FROM pictures WHERE state = 'arriving' AND (createdAt > ? OR ${PICTURE_IN_USE}) ORDER BY rowid LIMIT 1`,
-      [clock.now() - SETTLING_MS],
+      `SELECT id FROM pictures WHERE state = 'arriving' AND ${PICTURE_IN_USE} ORDER BY rowid LIMIT 1`,
     );
 
   async function work(): Promise<void> {
     for (let next = await nextWanted(); next; next = await nextWanted()) {
       await Promise.allSettled([copies.get(next.id)]);
       const jpegs = await decode(next.id);
-      await (jpegs ? storePicture(services, next.id, jpegs) : giveUp(next.id, { named: true }));
+      await (jpegs ? storePicture(services, next.id, jpegs) : giveUp([next.id], { named: true }));
       await files.remove([arrivalPath(next.id)]);
     }
   }
 
-  return { receive, work: () => workInTurn(work) };
+  return { receive, work: () => workInTurn(work), cancel: (ids) => giveUp(ids, { named: false }) };
 }
