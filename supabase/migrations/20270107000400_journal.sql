@@ -254,5 +254,5 @@ revoke all on function
   private.can_read_review, private.photo_at
   from public, anon, authenticated;
 -- Policies and constraints run as the caller. The API does not serve this schema, so nobody can call these by name.
-grant execute on function private.is_following, private.can_read_review, private.photo_at to authenticated;
+grant execute on function private.can_read_review, private.photo_at to authenticated;
 grant execute on function private.are_hours, private.are_place_facts, private.photo_key to service_role;
