@@ -7,6 +7,8 @@ export interface Stretch {
   to: number;
 }
 
+export const MOST_RANGES = 70;
+
 const ZERO = '0'.charCodeAt(0);
 const twoDigits = (text: string, at: number) => (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
 const minutesOf = (time: string) => twoDigits(time, 0) * 60 + twoDigits(time, 3);

@@ -50,3 +50,5 @@ export function weekMinuteIn(timezone: string | null | undefined, at: Date): num
 }
 
 export const deviceTimeZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+export const isTimeZone = (name: string): boolean => weekMinuteIn(name, new Date()) !== null;

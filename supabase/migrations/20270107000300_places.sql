@@ -1,5 +1,3 @@
-create extension if not exists pg_trgm with schema extensions;
-
 -- A grid over the globe with `per_degree` cells a degree. At 50 it is the one in lib/places/cells.ts.
 create function private.grid_cell(lat float8, lng float8, per_degree float8) returns int
 language sql immutable parallel safe
@@ -53,12 +51,12 @@ return json_build_object(
 );
 
 -- Adds new places and updates changed ones. Nothing is ever deleted, since journals refer to these ids.
-create function public.load_places(batch json) returns json
+create function public.load_places(batch jsonb, closures uuid[] default '{}') returns json
 language sql set search_path = '' as $$
   with written as (
     insert into public.places as old
       (id, provider_id, name, lat, lng, address, category, hours, timezone, closed_permanently, name_words, kind_words)
-    select * from json_to_recordset(batch) as given(
+    select * from jsonb_to_recordset(batch) as given(
       id uuid, "providerId" text, name text, lat float8, lng float8, address text, category text, hours jsonb,
       timezone text, "closedPermanently" boolean, "nameWords" text, "kindWords" text
     )
@@ -71,14 +69,19 @@ language sql set search_path = '' as $$
       is distinct from (excluded.name, excluded.lat, excluded.lng, excluded.address, excluded.category, excluded.hours,
         excluded.timezone, excluded.closed_permanently, excluded.name_words, excluded.kind_words)
     returning revised_at
+  ), closed as (
+    update public.places set closed_permanently = true, revised_at = now()
+    where id = any (closures) and not closed_permanently
+    returning revised_at
   )
-  select json_build_object('added', count(*) - count(revised_at), 'updated', count(revised_at)) from written;
+  select json_build_object('added', count(*) - count(revised_at), 'updated', count(revised_at))
+  from (table written union all table closed) changes;
 $$;
 
 -- Changes whenever a load changes a place, so that a phone can tell in one small call that it is up to date.
 create function public.catalogue_revision() returns json
 language sql stable security definer set search_path = '' as $$
-  select json_build_object('revision', coalesce(max(revised_at), 'epoch')) from public.places;
+  select json_build_object('revision', max(revised_at)) from public.places;
 $$;
 
 -- A page of the places in some cells: all of them, or those that a load changed after a revision.

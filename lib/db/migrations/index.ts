@@ -5,11 +5,12 @@ import { sync, type SyncTable } from './002-sync';
 import { accounts, type AccountTable } from './003-accounts';
 import { people, type PeopleTable } from './004-people';
 import { inbox, type InboxTable } from './005-inbox';
+import { places, type PlaceTable } from './006-places';
 
-export type TableName = JournalTable | SyncTable | AccountTable | PeopleTable | InboxTable;
+export type TableName = JournalTable | SyncTable | AccountTable | PeopleTable | InboxTable | PlaceTable;
 
 // Append only: a phone that has run one of these never runs it again.
-export const MIGRATIONS = [journal, sync, accounts, people, inbox];
+export const MIGRATIONS = [journal, sync, accounts, people, inbox, places];
 
 /** Brings the file up to date in one transaction. A failure, or a file from a newer release, leaves it as it was. */
 export async function migrate(driver: Driver, migrations: readonly string[] = MIGRATIONS): Promise<void> {
