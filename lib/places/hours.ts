@@ -81,3 +81,11 @@ export function rangesOf(stretches: readonly Stretch[]): HoursRange[] {
   }
   return ranges.sort((a, b) => startOf(a) - startOf(b));
 }
+
+/** The open parts of one day, in minutes from its midnight, last night's small hours included. */
+export function openingsOn(hours: readonly HoursRange[], day: number): Stretch[] {
+  const midnights = [(day - 1) * DAY, (day - 1) * DAY + WEEK];
+  return stretchesOf(hours)
+    .flatMap(({ from, to }) => midnights.map((at) => ({ from: Math.max(0, from - at), to: Math.min(DAY, to - at) })))
+    .filter(({ from, to }) => from < to);
+}

@@ -1,0 +1,19 @@
+import citiesByRegion from '@/constants/timeZones.json';
+import { fold } from '@/lib/base/text';
+
+// Hermes has no Intl.supportedValuesOf, so the names ship with the app.
+const allZones = () =>
+  Object.entries(citiesByRegion).flatMap(([region, cities]) => cities.split(' ').map((city) => `${region}/${city}`));
+
+const readable = (name: string) => name.replace(/_/g, ' ');
+
+/** "New York" for America/New_York. */
+export const zoneCity = (zone: string): string => readable(zone.slice(zone.lastIndexOf('/') + 1));
+
+export const zoneRegion = (zone: string): string => zone.split('/')[0];
+
+/** The zones whose name holds the text, with the likeliest ones first. */
+export function findZones(text: string, likeliest: string[]): string[] {
+  const wanted = fold(readable(text));
+  return [...new Set([...likeliest, ...allZones()])].filter((zone) => fold(readable(zone)).includes(wanted));
+}
