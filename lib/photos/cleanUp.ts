@@ -7,7 +7,7 @@ import { arrivalPath, ARRIVALS_FOLDER, PICTURE_IN_USE, PICTURES_FOLDER } from '.
 import { pictureFiles } from './store';
 
 /** Long enough for a new picture to be referred to. Undo needs none: a draft holds what it has had. */
-export const GRACE_MS = 60_000;
+export const GRACE_MS = 10_000;
 
 // Set while files and rows disagree, so that the whole folder is searched only after the app was ended at such a time.
 const UNTIDY_KEY = 'pictures.untidy';

@@ -1,7 +1,7 @@
 import { createLane } from '@/lib/base/async';
 import { UserError } from '@/lib/base/errors';
 import { ANY_OF, anyOf } from '@/lib/db/driver';
-import { putRecords } from '@/lib/db/table';
+import { putRecords, readByIds } from '@/lib/db/table';
 import { NotAnImage, type Jpeg, type Reencode } from '@/lib/device/jpegSizes';
 import type { Services } from '@/lib/services';
 import { arrivalPath, PICTURE_IN_USE, picturesTable, type Picture } from './pictures';
@@ -25,6 +25,8 @@ export interface Intake {
   /** Re-encodes what has arrived, in order and one at a time, until nothing is left. */
   work(): Promise<void>;
   cancel(pictureIds: readonly string[]): Promise<void>;
+  /** After `receive` has failed: the pictures that it could not keep. */
+  lostAmong(pictureIds: readonly string[]): Promise<string[]>;
 }
 
 const DECODING_KEY = 'pictures.decoding';
@@ -105,5 +107,10 @@ export function createIntake(services: Services, device: IntakeDevice): Intake {
     }
   }
 
-  return { receive, work: () => workInTurn(work), cancel: (ids) => giveUp(ids, { named: false }) };
+  async function lostAmong(ids: readonly string[]): Promise<string[]> {
+    const kept = (await readByIds(db, picturesTable, ids)).filter(({ state }) => state !== 'unreadable');
+    return ids.filter((id) => !kept.some((picture) => picture.id === id));
+  }
+
+  return { receive, lostAmong, work: () => workInTurn(work), cancel: (ids) => giveUp(ids, { named: false }) };
 }

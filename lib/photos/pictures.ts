@@ -1,5 +1,5 @@
 import type { Instant, PhotoSize } from '@/lib/base/types';
-import type { Transaction } from '@/lib/db/database';
+import type { Reader, Transaction } from '@/lib/db/database';
 import { anyOf } from '@/lib/db/driver';
 import { defineTable } from '@/lib/db/table';
 import type { PhotoEdits } from './edits';
@@ -56,3 +56,9 @@ export async function holdPictures(tx: Transaction, holder: string, pictureIds: 
 export const PICTURE_IN_USE = `(
   EXISTS (SELECT 1 FROM photos WHERE photos.pictureId = pictures.id AND photos.deletedAt IS NULL)
   OR pictures.id IN (SELECT pictureId FROM pictureHolds))`;
+
+/** Those of these pictures that are no longer waiting to be re-encoded. */
+export async function readArrived(db: Reader, pictureIds: readonly string[]): Promise<Set<string>> {
+  const arriving = await db.all<{ id: string }>(`SELECT id FROM pictures WHERE state = 'arriving'`);
+  return new Set(pictureIds.filter((pictureId) => !arriving.some(({ id }) => id === pictureId)));
+}
