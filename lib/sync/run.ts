@@ -1,4 +1,5 @@
 import { Cancelled } from '@/lib/base/errors';
+import { nudgePushes } from '@/lib/inbox/pushes';
 import { isRefusal } from '@/lib/remote/calls';
 import type { Services } from '@/lib/services';
 import { readCursor } from './apply';
@@ -15,6 +16,7 @@ export const syncRows = (link: Link): Promise<void> =>
       if (isRefusal(error) && !isLoginRefusal(error)) await pull(link);
       throw error;
     });
+    if (pushed) nudgePushes(link);
     const upToDate = pushed !== null && pushed.version === (await readCursor(link.db, link.account));
     await removeLeftovers(link, upToDate ? pushed : await pull(link));
   });
