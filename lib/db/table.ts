@@ -1,5 +1,5 @@
 import { chunk } from '@/lib/base/collections';
-import type { Stored } from '@/lib/base/types';
+import type { Instant, Stored } from '@/lib/base/types';
 import type { Reader, Transaction } from './database';
 import { ANY_OF, anyOf, type SqlRow, type SqlValue } from './driver';
 import type { TableName } from './migrations';
@@ -98,24 +98,27 @@ export const putRecords = <T extends Identified>(
   records: readonly NoInfer<T>[],
 ): Promise<void> => upsert(tx, table, records, {});
 
+type Unmarked<T> = NoInfer<Omit<T, keyof Stored<object>>>;
+
+function marked<T>({ identity }: Transaction, records: readonly Unmarked<T>[], updatedAt: Instant): T[] {
+  const marks = { ownerId: identity.accountId, deviceId: identity.deviceId, updatedAt, dirty: true };
+  return records.map((record) => ({ ...record, ...marks }) as T);
+}
+
 /** Writes the user's edits to a synced table, stamped and marked dirty. A row that exists keeps its owner. */
 export function saveEdits<T extends Stored<Identified>>(
   tx: Transaction,
   table: Table<T>,
-  records: readonly NoInfer<Omit<T, keyof Stored<object>>>[],
+  records: readonly Unmarked<T>[],
 ): Promise<void> {
-  const marks = {
-    ownerId: tx.identity.accountId,
-    updatedAt: tx.clock.stamp(),
-    deviceId: tx.identity.deviceId,
-    dirty: true,
-  };
   // An edit must beat the version it was made from, even one stamped by a phone whose clock runs ahead.
   const onConflict = { ownerId: 'ownerId', updatedAt: 'max(excluded.updatedAt, updatedAt + 1)' };
-  return upsert(
-    tx,
-    table,
-    records.map((record) => ({ ...record, ...marks }) as T),
-    onConflict,
-  );
+  return upsert(tx, table, marked<T>(tx, records, tx.clock.stamp()), onConflict);
 }
+
+/** For rows that any phone may make for itself. They are stamped at time zero, so they never undo another's edit. */
+export const saveDefaults = <T extends Stored<Identified>>(
+  tx: Transaction,
+  table: Table<T>,
+  records: readonly Unmarked<T>[],
+): Promise<void> => putRecords(tx, table, marked<T>(tx, records, 0));

@@ -5,7 +5,7 @@ import { derivedId } from '@/lib/base/ids';
 import { lengthOf, tidy } from '@/lib/base/text';
 import type { List } from '@/lib/base/types';
 import type { Reader, Transaction } from '@/lib/db/database';
-import { putRecords, readById, readWhere, saveEdits } from '@/lib/db/table';
+import { readById, readWhere, saveDefaults, saveEdits } from '@/lib/db/table';
 import { listEntriesTable, listsTable } from '@/lib/db/tables';
 import { t } from '@/locales';
 
@@ -13,12 +13,10 @@ export const STARTER_LIST_ID = derivedId('list', 'starter');
 
 export type ListLabel = Pick<List, 'name' | 'icon'>;
 
-/** It is stamped at time zero, so that a new phone's copy never undoes a rename or a delete. */
 export async function ensureStarterList(tx: Transaction): Promise<void> {
   if (await readById(tx, listsTable, STARTER_LIST_ID)) return;
   const list = { id: STARTER_LIST_ID, name: t('lists.starter'), icon: 'bookmark', position: 0, deletedAt: null };
-  const { accountId: ownerId, deviceId } = tx.identity;
-  await putRecords(tx, listsTable, [{ ...list, ownerId, deviceId, updatedAt: 0, dirty: true }]);
+  await saveDefaults(tx, listsTable, [list]);
 }
 
 export const readLists = (db: Reader): Promise<List[]> =>

@@ -4,7 +4,7 @@ import { lengthOf, tidy } from '@/lib/base/text';
 import type { LatLng, Place, PlaceFacts } from '@/lib/base/types';
 import type { Reader, Transaction } from '@/lib/db/database';
 import { ANY_OF, anyOf } from '@/lib/db/driver';
-import { putRecords, readById, saveEdits } from '@/lib/db/table';
+import { putRecords, readById, saveDefaults, saveEdits } from '@/lib/db/table';
 import { placesTable, seenPlacesTable } from '@/lib/db/tables';
 
 export const placeFrom = (facts: PlaceFacts, sharedBy: string | null = null): Place => ({
@@ -54,7 +54,15 @@ export async function keepPlaces(tx: Transaction, places: readonly Place[]): Pro
     anyOf(missing.keys()),
   ]);
   for (const { id } of kept) missing.delete(id);
-  await saveEdits(tx, placesTable, [...missing.values()]);
+
+  const isOwn = ({ source, sharedBy }: Place) => source !== 'provider' && !sharedBy;
+  const added = [...missing.values()];
+  await saveEdits(tx, placesTable, added.filter(isOwn));
+  await saveDefaults(
+    tx,
+    placesTable,
+    added.filter((place) => !isOwn(place)),
+  );
 }
 
 /** Lets the Place page open places that are not part of the journal. These never sync. */
