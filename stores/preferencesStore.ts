@@ -1,11 +1,12 @@
 import { create } from 'zustand';
 import { keyValue } from '@/lib/device/keyValue';
+import type { ListOrder } from '@/lib/lists/contents';
 import type { ThemeChoice } from '@/theme';
 
 interface Preferences {
   welcomed: boolean;
   theme: ThemeChoice;
-  listOrder: 'distance' | 'name' | 'added';
+  listOrder: ListOrder;
 }
 
 const KEY = 'preferences';

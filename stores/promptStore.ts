@@ -6,13 +6,15 @@ import { Cancelled, isUnreachable, isUserError } from '@/lib/base/errors';
 import { explain } from '@/lib/base/explain';
 import { openSystemSettings } from '@/lib/device/systemSettings';
 import { t } from '@/locales';
+import type { Accent } from '@/theme';
 
 export interface Choice<T> {
   label: string;
   value: T;
   kind?: 'solid' | 'gold' | 'outline' | 'danger';
   icon?: keyof typeof Ionicons.glyphMap;
-  /** These two show in a menu only. */
+  /** These three show in a menu only. */
+  color?: Accent;
   caption?: string;
   checked?: boolean;
 }

@@ -11,13 +11,15 @@ interface Props {
   selected?: boolean;
   icon?: IconName;
   accent?: Accent;
+  /** In its accent, as when selected. */
+  tinted?: boolean;
   spoken?: string;
 }
 
-export function Chip({ label, onPress, selected, icon, accent = 'action', spoken }: Props) {
+export function Chip({ label, onPress, selected, icon, accent = 'action', tinted = selected, spoken }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const ink = selected ? accent : 'fgBody';
+  const ink = tinted ? accent : 'fgBody';
   return (
     // Browsers read aria-pressed and phones read the state.
     <Tap
@@ -28,7 +30,7 @@ export function Chip({ label, onPress, selected, icon, accent = 'action', spoken
       style={styles.target}
     >
       <View style={styles.ground}>
-        <View style={[styles.chip, selected && tint(colors[accent])]}>
+        <View style={[styles.chip, tinted && tint(colors[accent])]}>
           {icon && <Icon name={icon} size={15} color={ink} />}
           <Txt variant="chip" color={ink} numberOfLines={1} style={styles.label}>
             {label}

@@ -28,6 +28,8 @@ export interface RowProps {
   /** No side padding, for a row that is not in a card. */
   flush?: boolean;
   chevron?: boolean;
+  /** Keeps title and caption to a line each. */
+  brief?: boolean;
 }
 
 export function Row(props: RowProps) {
@@ -37,11 +39,15 @@ export function Row(props: RowProps) {
     <>
       {leading ?? (icon && <IconDisc name={icon} color={color} />)}
       <View style={styles.words}>
-        <Txt variant="row" color={color === 'hazard' || color === 'fgQuiet' ? color : undefined} numberOfLines={2}>
+        <Txt
+          variant="row"
+          color={color === 'hazard' || color === 'fgQuiet' ? color : undefined}
+          numberOfLines={props.brief ? 1 : 2}
+        >
           {title}
         </Txt>
         {caption ? (
-          <Txt variant="caption" numberOfLines={3}>
+          <Txt variant="caption" numberOfLines={props.brief ? 1 : 4}>
             {caption}
           </Txt>
         ) : null}

@@ -6,7 +6,7 @@ import { Txt } from './Txt';
 interface Props<T> {
   tabs: readonly { value: T; label: string }[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
 }
 
 export function TopTabs<T extends string>({ tabs, value, onChange }: Props<T>) {

@@ -23,14 +23,14 @@ export function Question({ body, choices, menu, dismissLabel, onAnswer }: Props)
       <View style={styles.choices}>
         {menu ? (
           <RowGroup flush>
-            {choices.map(({ label, caption, value, icon, kind, checked }, index) => (
+            {choices.map(({ label, caption, value, icon, kind, color, checked }, index) => (
               <Row
                 flush
                 key={index}
                 title={label}
                 caption={caption}
                 icon={icon}
-                color={kind === 'danger' ? 'hazard' : 'action'}
+                color={kind === 'danger' ? 'hazard' : color}
                 chevron={false}
                 checked={checked}
                 role={checked === undefined ? 'button' : 'radio'}
