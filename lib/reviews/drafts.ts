@@ -1,3 +1,4 @@
+import { limits } from '@/constants/limits';
 import { calendarDate } from '@/lib/base/dates';
 import type { PhotoRef, Place } from '@/lib/base/types';
 import type { Reader } from '@/lib/db/database';
@@ -7,10 +8,8 @@ import { newDraft, type Draft } from './draft';
 import { readMeals } from './meals';
 import { readWorkInProgress } from './workInProgress';
 
-/** With no account a meal is private, so that signing in later shares nothing by surprise. */
-export function startDraft({ clock, identity, newId }: Services, place: Place | null = null): Draft {
-  const audience = identity.accountId ? 'followers' : 'private';
-  return newDraft(newId(), { place, audience, visitedOn: calendarDate(clock.now()) });
+export function startDraft({ clock, newId }: Services, place: Place | null = null): Draft {
+  return newDraft(newId(), { place, audience: 'followers', visitedOn: calendarDate(clock.now()) });
 }
 
 /** An edit that was cut short, or else the stored review ready for editing. */
@@ -21,7 +20,8 @@ export async function reopenDraft(db: Reader, reviewId: string): Promise<Draft |
   const { place, dish, note, verdict, visitedOn, audience, coverPhotoId, published } = review;
   const photos = review.photos.map(({ id, pictureId, remoteKey }) => ({ id, pictureId, remoteKey }));
   const draft = newDraft(reviewId, { place, dish, note, verdict, visitedOn, audience });
-  return { ...draft, photos, coverPhotoId, opened: { published, visitedOn, photos } };
+  const step = photos.length > limits.photos ? 'photos' : 'details';
+  return { ...draft, step, photos, coverPhotoId, opened: { published, visitedOn, photos } };
 }
 
 export interface ShelvedDraft {
@@ -29,22 +29,22 @@ export interface ShelvedDraft {
   placeName: string | null;
   dish: string;
   cover: PhotoRef | null;
-  /** Unsaved changes to a meal that is already in the journal. */
-  isEdit: boolean;
+  /** `edited` is a meal already in the journal, with changes that were never saved. */
+  state: 'saved' | 'unsaved' | 'edited';
 }
 
 export async function readDraftShelf(db: Reader): Promise<ShelvedDraft[]> {
   const [unfinished, saved] = await Promise.all([readWorkInProgress(db), readMeals(db, { drafts: true })]);
   return [
-    ...unfinished.map(({ reviewId, place, dish, photos, coverPhotoId, opened }) => ({
+    ...unfinished.map(({ reviewId, place, dish, photos, coverPhotoId, opened }): ShelvedDraft => ({
       id: reviewId,
       placeName: place?.name ?? null,
       dish,
       cover: photos.find(({ id }) => id === coverPhotoId) ?? null,
-      isEdit: opened?.published ?? false,
+      state: opened?.published ? 'edited' : 'unsaved',
     })),
     ...saved
       .filter(({ id }) => !unfinished.some(({ reviewId }) => reviewId === id))
-      .map(({ id, place, dish, cover }) => ({ id, placeName: place.name, dish, cover, isEdit: false })),
+      .map(({ id, place, dish, cover }): ShelvedDraft => ({ id, placeName: place.name, dish, cover, state: 'saved' })),
   ];
 }

@@ -17,7 +17,7 @@ export async function readTally(db: Reader): Promise<Tally> {
 export type MonthTally = Tally & { month: string };
 
 /** The last `count` months, oldest first, empty ones included. */
-export async function readMonths(db: Reader, today: CalendarDate, count: number): Promise<MonthTally[]> {
+async function readMonths(db: Reader, today: CalendarDate, count: number): Promise<MonthTally[]> {
   const months = Array.from({ length: count }, (_, index) =>
     dayjs(today)
       .subtract(count - 1 - index, 'month')
@@ -39,3 +39,15 @@ export const readPlaceTallies = (db: Reader): Promise<PlaceTally[]> =>
      FROM (SELECT placeId, max(visitedOn) AS latest, ${TALLY} ${MEALS} GROUP BY placeId) JOIN places ON id = placeId
      ORDER BY gem DESC, disappointment, latest DESC`,
   );
+
+const MONTHS_CHARTED = 6;
+const TOP_PLACES = 3;
+
+export async function readJournalStats(db: Reader, today: CalendarDate) {
+  const [tally, months, places] = await Promise.all([
+    readTally(db),
+    readMonths(db, today, MONTHS_CHARTED),
+    readPlaceTallies(db),
+  ]);
+  return { tally, months, places: places.length, mostGems: places.slice(0, TOP_PLACES).filter(({ gem }) => gem > 0) };
+}
