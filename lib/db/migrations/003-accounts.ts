@@ -19,6 +19,9 @@ CREATE TABLE accounts (
 CREATE UNIQUE INDEX oneLogin ON accounts (hasLogin) WHERE hasLogin;
 CREATE UNIQUE INDEX oneJournalOwner ON accounts (ownsJournal) WHERE ownsJournal;
 
+-- Whose work in progress it was at sign-out.
+CREATE TABLE workOwners (reviewId TEXT PRIMARY KEY NOT NULL, ownerId TEXT NOT NULL);
+
 -- Journals set aside while another account uses the device. No screen reads these.
 ${['places', 'reviews', 'photos', 'lists', 'listEntries', 'workInProgress'].map(twin).join('')}
 `;
