@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { accountsTable } from '@/lib/account/records';
+import { signInWithPassword, signUp } from '@/lib/account/login';
+import type { ProfileInput } from '@/lib/account/profile';
 import type { Person } from '@/lib/base/types';
-import { putRecords } from '@/lib/db/table';
-import { unwrap } from '@/lib/remote/calls';
+import { completeProfile, enterAccount } from '@/lib/boot/accountEntry';
 import { createRemote, type Remote } from '@/lib/remote/client';
 import type { Services } from '@/lib/services';
 import { localSupabase } from './localSupabase';
@@ -36,29 +36,37 @@ export function inventLogin(): Login & { handle: string } {
   return { handle, email: `${handle}@dishmanac.test`, password: randomBytes(12).toString('hex') };
 }
 
-async function remember(services: Services, person: Person, email: string) {
-  const account = { ...person, email, hasLogin: true, ownsJournal: true, deleting: null };
-  await services.db.write((tx) => putRecords(tx, accountsTable, [account]));
-  services.identity.accountId = person.id;
+/** Signs a device in as the app does. `shareBacklog` answers the question about earlier meals. */
+export async function signInDevice(
+  services: Services,
+  { email, password }: Login,
+  shareBacklog = false,
+): Promise<void> {
+  const login = await signInWithPassword(services, email, password);
+  if (!login) throw new Error(`${email} is not confirmed.`);
+  await enterAccount(services, login, async () => shareBacklog);
+}
+
+type Details = Partial<Login & ProfileInput & { shareBacklog: boolean }>;
+
+/** Makes an account on this device through ordinary sign-up. */
+export async function signUpOn(services: ConnectedServices, details: Details = {}): Promise<AccountDevice> {
+  const { email, password, handle, displayName = handle, shareBacklog = false } = { ...inventLogin(), ...details };
+  const login = await signUp(services, email, password);
+  if (!login) throw new Error('The local server must have enable_confirmations = false.');
+  await enterAccount(services, login, async () => shareBacklog);
+  const person = await completeProfile(services, { handle, displayName }, async () => shareBacklog);
+  return { services, person, email, password };
 }
 
 /** A throw-away account with a handle, signed in on a new device. */
-export async function signUpDevice(
-  options: DeviceParts & Partial<Login & Pick<Person, 'handle' | 'displayName'>> = {},
-): Promise<AccountDevice> {
-  const { email, password, handle, displayName = handle, ...parts } = { ...inventLogin(), ...options };
-  const { services } = await signedOutDevice(parts);
-  const { user } = await unwrap(services.remote.auth.signUp({ email, password }));
-  const person = { id: user!.id, handle, displayName, avatarKey: null };
-  await unwrap(services.remote.from('users').insert({ handle, display_name: displayName }));
-  await remember(services, person, email);
-  return { services, person, email, password };
+export async function signUpDevice(options: DeviceParts & Details = {}): Promise<AccountDevice> {
+  return signUpOn((await signedOutDevice(options)).services, options);
 }
 
 /** The same account, signed in on one more device. */
 export async function anotherDevice(account: AccountDevice, parts: DeviceParts = {}): Promise<AccountDevice> {
   const { services } = await signedOutDevice(parts);
-  await unwrap(services.remote.auth.signInWithPassword(account));
-  await remember(services, account.person, account.email);
+  await signInDevice(services, account);
   return { ...account, services };
 }

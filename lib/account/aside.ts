@@ -27,7 +27,7 @@ export function touchJournal(tx: Transaction): void {
 }
 
 /** Moves the journal's owner's rows out of the live tables, so that no query has to ask whose a row is. */
-export async function setJournalAside(tx: Transaction): Promise<void> {
+async function setJournalAside(tx: Transaction): Promise<void> {
   const owner = await tx.first<{ id: string }>('SELECT id FROM accounts WHERE ownsJournal');
   if (!owner) return;
   const run = (sql: string) => tx.run(sql, [owner.id]);
@@ -56,6 +56,11 @@ export async function setJournalAside(tx: Transaction): Promise<void> {
   touchJournal(tx);
 }
 
+async function emptyAside(tx: Transaction, ownerId: string): Promise<void> {
+  for (const { name } of JOURNAL_TABLES) await tx.run(`DELETE FROM ${name}Aside WHERE keptFor = ?`, [ownerId]);
+  await holdPictures(tx, holderFor(ownerId), []);
+}
+
 /** Puts this account's journal on the screens, in place of anyone else's. Rows with no owner stay where they are. */
 export async function showJournalOf(tx: Transaction, ownerId: string): Promise<void> {
   if (await tx.first('SELECT 1 FROM accounts WHERE ownsJournal AND id = ?', [ownerId])) return;
@@ -67,13 +72,15 @@ export async function showJournalOf(tx: Transaction, ownerId: string): Promise<v
                WHERE keptFor = ? AND NOT EXISTS (SELECT 1 FROM ${name} WHERE id = kept.id AND updatedAt > kept.updatedAt)`);
   }
   await run('INSERT OR IGNORE INTO workInProgress SELECT reviewId, draft FROM workInProgressAside WHERE keptFor = ?');
-  await discardAside(tx, ownerId);
+  await run('DELETE FROM workInProgressAside WHERE keptFor = ?');
+  await emptyAside(tx, ownerId);
   await run('UPDATE accounts SET ownsJournal = 1 WHERE id = ?');
   touchJournal(tx);
 }
 
-export async function discardAside(tx: Transaction, ownerId: string): Promise<void> {
-  for (const table of ['places', ...Object.keys(THEIRS)])
-    await tx.run(`DELETE FROM ${table}Aside WHERE keptFor = ?`, [ownerId]);
-  await holdPictures(tx, holderFor(ownerId), []);
+/** Drops what the server can give back. Work in progress never syncs, so that alone stays set aside. */
+export async function discardSyncedJournal(tx: Transaction, ownerId: string): Promise<void> {
+  await setJournalAside(tx);
+  await emptyAside(tx, ownerId);
+  await tx.run('DELETE FROM accounts WHERE id = ? AND id NOT IN (SELECT keptFor FROM workInProgressAside)', [ownerId]);
 }

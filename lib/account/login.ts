@@ -2,6 +2,7 @@ import { UserError } from '@/lib/base/errors';
 import { isRefusal, needRemote, unwrap } from '@/lib/remote/calls';
 import type { Services } from '@/lib/services';
 import type { MessageKey } from '@/locales';
+import { readCurrentAccount } from './records';
 import { checked, codeRule, emailRule, newPasswordRule, passwordRule } from './rules';
 
 /** Someone who has just proved who they are. */
@@ -101,4 +102,23 @@ const GOODBYE_LIMIT_MS = 3000;
 export async function endLogin(services: Services): Promise<void> {
   const remote = needRemote(services);
   await unwrap(remote.auth.signOut({ scope: 'local' }), undefined, GOODBYE_LIMIT_MS).catch(remote.forgetLogin);
+}
+
+/** For a sign-in that was given up after the password or code was accepted. */
+export async function endUnusedLogin(services: Services): Promise<void> {
+  if ((await services.remote?.hasLogin()) && !(await readCurrentAccount(services.db))) await endLogin(services);
+}
+
+/** Renews the login before it expires, until the returned function is called. */
+export function keepLoginFresh({ remote }: Services): () => void {
+  void remote?.auth.startAutoRefresh();
+  return () => void remote?.auth.stopAutoRefresh();
+}
+
+/** Calls back when the SDK drops the login: on signing out, or when the server refuses to renew it. */
+export function onLoginDropped({ remote }: Services, listener: () => void): () => void {
+  const watch = remote?.auth.onAuthStateChange((event) => {
+    if (event === 'SIGNED_OUT') listener();
+  });
+  return () => watch?.data.subscription.unsubscribe();
 }

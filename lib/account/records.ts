@@ -1,6 +1,9 @@
 import type { Person } from '@/lib/base/types';
-import type { Reader } from '@/lib/db/database';
-import { defineTable, readWhere } from '@/lib/db/table';
+import type { Reader, Transaction } from '@/lib/db/database';
+import { defineTable, putRecords, readById, readWhere } from '@/lib/db/table';
+import type { Login } from './login';
+
+export type DeletionChoice = 'keepJournal' | 'erasePhone';
 
 /** An account as this device knows it. */
 export interface Account {
@@ -14,7 +17,7 @@ export interface Account {
   /** The journal on the screens is theirs. That outlasts signing out. */
   ownsJournal: boolean;
   /** What the user chose for the journal, from when they confirmed deleting the account until that is done. */
-  deleting: 'keepJournal' | 'erasePhone' | null;
+  deleting: DeletionChoice | null;
 }
 
 export const accountsTable = defineTable<Account>('accounts', {
@@ -28,7 +31,9 @@ export const accountsTable = defineTable<Account>('accounts', {
   deleting: 'plain',
 });
 
-export const readAccounts = (db: Reader): Promise<Account[]> => readWhere(db, accountsTable, 'true');
+/** The one with the login comes first, then the journal's owner. */
+export const readAccounts = (db: Reader): Promise<Account[]> =>
+  readWhere(db, accountsTable, 'true ORDER BY hasLogin DESC, ownsJournal DESC');
 
 /** The account whose login this device holds. */
 export const readCurrentAccount = async (db: Reader): Promise<Account | null> =>
@@ -36,3 +41,9 @@ export const readCurrentAccount = async (db: Reader): Promise<Account | null> =>
 
 export const personOf = ({ id, handle, displayName, avatarKey }: Account): Person | null =>
   handle === null ? null : { id, handle, displayName: displayName ?? handle, avatarKey };
+
+export async function recordLogin(tx: Transaction, { id, email }: Login, person: Person | null): Promise<void> {
+  const known = await readById(tx, accountsTable, id);
+  const blank = { handle: null, displayName: null, avatarKey: null, ownsJournal: false, deleting: null };
+  await putRecords(tx, accountsTable, [{ ...blank, ...known, ...person, id, email, hasLogin: true }]);
+}

@@ -98,6 +98,5 @@ export async function releaseJournal(tx: Transaction, files: FileStore, accountI
     });
   }
 
-  await tx.run('DELETE FROM accounts WHERE id = ?', [accountId]);
   touchJournal(tx);
 }
