@@ -1,11 +1,11 @@
-import { readAccounts, type DeletionChoice } from '@/lib/account/records';
+import { readAccounts } from '@/lib/account/records';
 import type { AskToShare } from '@/lib/boot/accountEntry';
 import { signOut } from '@/lib/boot/accountExit';
 import { erasePhone } from '@/lib/boot/accountRemoval';
 import { services } from '@/lib/boot/services';
 import { isAllSynced } from '@/lib/sync/status';
 import { t } from '@/locales';
-import { ask, confirm, notify, snack, type Choice } from '@/stores/promptStore';
+import { ask, confirm, showError, snack, type Choice } from '@/stores/promptStore';
 
 /** Dismissing the sheet shares nothing. */
 export const askToShare: AskToShare = async (count) =>
@@ -49,5 +49,14 @@ export async function offerErase(): Promise<void> {
   snack(t('account.erase.done'));
 }
 
-export const announceDeletion = (choice: DeletionChoice): void =>
-  void notify(t('account.delete.doneTitle'), t(`account.delete.done.${choice}`));
+/** For a deletion that this phone learns of afterwards. It erases nothing unasked. */
+export async function announceDeletionElsewhere(): Promise<void> {
+  const erase = await confirm({
+    title: t('account.delete.doneTitle'),
+    body: t('account.delete.done.keepJournal'),
+    action: t('account.erase.action'),
+    danger: true,
+    dismissLabel: t('account.delete.keep'),
+  });
+  if (erase) await offerErase().catch(showError);
+}

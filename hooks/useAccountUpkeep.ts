@@ -8,13 +8,12 @@ import { t } from '@/locales';
 import { useConnectionStore } from '@/stores/connectionStore';
 import { snack } from '@/stores/promptStore';
 import { useSyncStore } from '@/stores/syncStore';
-import { announceDeletion } from './accountPrompts';
+import { announceDeletionElsewhere } from './accountPrompts';
 import { useIsInFront } from './useForeground';
 
 async function catchUp() {
   try {
-    const outcome = await checkAccount(services());
-    if (outcome) announceDeletion(outcome);
+    if (await checkAccount(services())) await announceDeletionElsewhere();
   } catch (error) {
     if (!isUnreachable(error)) console.warn(error);
   }

@@ -10,7 +10,7 @@ import { Segments } from '@/components/ui/Segments';
 import { Strip } from '@/components/ui/Strip';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Txt } from '@/components/ui/Txt';
-import { announceDeletion, withOthersNamed } from '@/hooks/accountPrompts';
+import { withOthersNamed } from '@/hooks/accountPrompts';
 import { goBack } from '@/hooks/goBack';
 import { useAction } from '@/hooks/useAction';
 import { withRetry } from '@/hooks/withRetry';
@@ -18,7 +18,7 @@ import { deleteAccount } from '@/lib/boot/accountRemoval';
 import { services } from '@/lib/boot/services';
 import { useAccountStore } from '@/stores/accountStore';
 import { useConnectionStore } from '@/stores/connectionStore';
-import { confirm } from '@/stores/promptStore';
+import { confirm, notify } from '@/stores/promptStore';
 import { NoAccountPage } from './NoAccountPage';
 
 const LOSSES = [
@@ -56,7 +56,7 @@ export function DeleteAccount() {
     const onProgress = (done: number, total: number) => setProgress({ done, total });
     await withRetry(() => deleteAccount(services(), choice, { onProgress, signal })).finally(() => onProgress(0, 0));
     if (!signal.aborted) goBack();
-    announceDeletion(choice);
+    void notify(t('account.delete.doneTitle'), t(`account.delete.done.${choice}`));
   });
 
   if (!email && !busy) return <NoAccountPage />;

@@ -23,7 +23,7 @@ export function SignInFlow() {
     case 'email': {
       const tabs = MODES.map((value) => ({ value, label: t(`account.${value}`) }));
       return (
-        <Page title={t('account.title')} top={<TopTabs tabs={tabs} value={mode} onChange={setMode} />}>
+        <Page title={t('account.title')} top={<TopTabs<EntryMode> tabs={tabs} value={mode} onChange={setMode} />}>
           <EmailStep
             mode={mode}
             email={email}

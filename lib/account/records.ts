@@ -3,8 +3,6 @@ import type { Reader, Transaction } from '@/lib/db/database';
 import { defineTable, putRecords, readById, readWhere } from '@/lib/db/table';
 import type { Login } from './login';
 
-export type DeletionChoice = 'keepJournal' | 'erasePhone';
-
 /** An account as this device knows it. */
 export interface Account {
   id: string;
@@ -16,8 +14,6 @@ export interface Account {
   hasLogin: boolean;
   /** The journal on the screens is theirs. That outlasts signing out. */
   ownsJournal: boolean;
-  /** What the user chose for the journal, from when they confirmed deleting the account until that is done. */
-  deleting: DeletionChoice | null;
 }
 
 export const accountsTable = defineTable<Account>('accounts', {
@@ -28,7 +24,6 @@ export const accountsTable = defineTable<Account>('accounts', {
   avatarKey: 'plain',
   hasLogin: 'flag',
   ownsJournal: 'flag',
-  deleting: 'plain',
 });
 
 /** The one with the login comes first, then the journal's owner. */
@@ -44,6 +39,6 @@ export const personOf = ({ id, handle, displayName, avatarKey }: Account): Perso
 
 export async function recordLogin(tx: Transaction, { id, email }: Login, person: Person | null): Promise<void> {
   const known = await readById(tx, accountsTable, id);
-  const blank = { handle: null, displayName: null, avatarKey: null, ownsJournal: false, deleting: null };
+  const blank = { handle: null, displayName: null, avatarKey: null, ownsJournal: false };
   await putRecords(tx, accountsTable, [{ ...blank, ...known, ...person, id, email, hasLogin: true }]);
 }

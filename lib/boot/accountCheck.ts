@@ -1,5 +1,5 @@
 import { fetchProfile, rememberProfile } from '@/lib/account/profile';
-import { readAccounts, readCurrentAccount, type DeletionChoice } from '@/lib/account/records';
+import { readAccounts, readCurrentAccount } from '@/lib/account/records';
 import { closeAccount, fetchStanding } from '@/lib/account/standing';
 import type { Services } from '@/lib/services';
 import { leaveAccount } from './accountExit';
@@ -23,23 +23,21 @@ export async function resumeAccount(services: Services): Promise<void> {
   else await remote.forgetLogin();
 }
 
-/** Catches up with what other devices did to the account. If it has been deleted, says what became of the journal. */
-export async function checkAccount(services: Services): Promise<DeletionChoice | null> {
+/** Catches up with what other devices did to the account. Says whether it has been deleted. */
+export async function checkAccount(services: Services): Promise<boolean> {
   const account = (await readAccounts(services.db)).find(({ hasLogin, ownsJournal }) => hasLogin || ownsJournal);
-  if (!account) return null;
+  if (!account) return false;
   const standing = await fetchStanding(services, account.id);
 
   if (standing === 'open') {
     const person = account.hasLogin && account.handle && (await fetchProfile(services, account.id));
     if (person) await rememberProfile(services, person);
-    // A deletion asked for here never began. If another device deletes the account one day, that erases nothing.
-    if (account.deleting) await services.db.write((tx) => tx.run('UPDATE accounts SET deleting = NULL'));
-    return null;
+    return false;
   }
   if (standing === 'closing') {
-    if (!account.hasLogin) return null;
+    if (!account.hasLogin) return false;
     await closeAccount(services, account.id);
   }
   await forgetDeletedAccount(services, account.id);
-  return account.deleting ?? 'keepJournal';
+  return true;
 }

@@ -14,7 +14,7 @@ export const leaveAccount = (services: Services, removeJournal = false): Promise
     const account = await readCurrentAccount(tx);
     if (account?.ownsJournal) await noteWorkOwner(tx, account.id);
     await tx.run('DELETE FROM accounts WHERE handle IS NULL');
-    await tx.run('UPDATE accounts SET hasLogin = 0, deleting = NULL');
+    await tx.run('UPDATE accounts SET hasLogin = 0');
     tx.touch('accounts');
     if (account?.ownsJournal && removeJournal) await discardSyncedJournal(tx, account.id);
   });

@@ -1,6 +1,6 @@
 import { showJournalOf } from '@/lib/account/aside';
 import { endLogin } from '@/lib/account/login';
-import { accountsTable, readCurrentAccount, type DeletionChoice } from '@/lib/account/records';
+import { accountsTable, readCurrentAccount } from '@/lib/account/records';
 import { releaseJournal } from '@/lib/account/release';
 import { closeAccount, fetchStanding } from '@/lib/account/standing';
 import { throwIfCancelled, UserError } from '@/lib/base/errors';
@@ -16,6 +16,8 @@ import { openLink } from '@/lib/sync/link';
 import { syncRows } from '@/lib/sync/run';
 import { changeAccount } from './accountChange';
 import { signOut } from './accountExit';
+
+export type DeletionChoice = 'keepJournal' | 'erasePhone';
 
 /** Removes every journal on the device, set aside or not. What an account has synced stays on the server. */
 export async function erasePhone(services: Services): Promise<void> {
@@ -38,7 +40,6 @@ export async function erasePhone(services: Services): Promise<void> {
 /** The device's side of a deletion, whichever device asked for it. */
 export async function forgetDeletedAccount(services: Services, id: string): Promise<void> {
   const account = await readById(services.db, accountsTable, id);
-  if (account?.deleting === 'erasePhone') return erasePhone(services);
   await changeAccount(services, async (tx) => {
     if (!(await readById(tx, accountsTable, id))) return;
     if (account?.handle) {
@@ -80,10 +81,9 @@ export async function deleteAccount(
   throwIfCancelled(progress.signal);
 
   await withSyncPaused(services, async () => {
-    await services.db.write((tx) => tx.run('UPDATE accounts SET deleting = ? WHERE id = ?', [choice, account.id]));
     await closeAccount(services, account.id).catch((cause) => {
       throw new UserError('account.delete.interrupted', {}, { cause });
     });
-    await forgetDeletedAccount(services, account.id);
+    await (choice === 'erasePhone' ? erasePhone(services) : forgetDeletedAccount(services, account.id));
   });
 }

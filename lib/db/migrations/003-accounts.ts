@@ -13,8 +13,7 @@ CREATE TABLE accounts (
   displayName TEXT,
   avatarKey TEXT,
   hasLogin INTEGER NOT NULL,
-  ownsJournal INTEGER NOT NULL,
-  deleting TEXT CHECK (deleting IN ('keepJournal', 'erasePhone'))
+  ownsJournal INTEGER NOT NULL
 );
 CREATE UNIQUE INDEX oneLogin ON accounts (hasLogin) WHERE hasLogin;
 CREATE UNIQUE INDEX oneJournalOwner ON accounts (ownsJournal) WHERE ownsJournal;
