@@ -16,24 +16,15 @@ export interface Size {
   height: number;
 }
 
-/** How much of the map's top and bottom is covered by other things. */
-export interface Insets {
-  top: number;
-  bottom: number;
-}
-
 export const TILE_SIZE = 256;
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 19;
-export const DISTRICT_ZOOM = 14.5;
-export const STREET_ZOOM = 16;
 
 /** Things are drawn this far beyond the map's edges, so that a drag finds them already there. */
 export const OVERSCAN = 160;
 
 const MAX_LATITUDE = 85.0511287798;
 const RADIANS = Math.PI / 180;
-const FIT_MARGIN = 64;
 
 export function clamp(value: number, low: number, high: number): number {
   'worklet';
@@ -96,31 +87,6 @@ export function partWay(from: Camera, to: Camera, share: number): Camera {
   };
 }
 
-/** The shortest stretch of longitude that holds every point, which may cross the antimeridian. */
-function eastWestSpan(points: readonly Point[]): [west: number, east: number] {
-  const sorted = Float64Array.from(points, ({ x }) => x - Math.floor(x)).sort();
-  let span: [number, number] = [sorted[0], sorted[sorted.length - 1]];
-  for (let index = 1; index < sorted.length; index++) {
-    if (sorted[index - 1] + 1 - sorted[index] < span[1] - span[0]) span = [sorted[index], sorted[index - 1] + 1];
-  }
-  return span;
-}
-
-/** Shows one or more points in the uncovered part of the map, no closer than `closest`. */
-export function fitCamera(points: readonly Point[], size: Size, insets: Insets, closest: number): Camera {
-  const [west, east] = eastWestSpan(points);
-  const north = points.reduce((least, { y }) => Math.min(least, y), 1);
-  const south = points.reduce((most, { y }) => Math.max(most, y), 0);
-  const zoomToHold = (span: number, room: number) =>
-    span > 0 ? Math.log2(Math.max(FIT_MARGIN, room - 2 * FIT_MARGIN) / (span * TILE_SIZE)) : Infinity;
-  const zoom = clamp(
-    Math.min(zoomToHold(east - west, size.width), zoomToHold(south - north, size.height - insets.top - insets.bottom)),
-    MIN_ZOOM,
-    closest,
-  );
-  return panBy({ x: (west + east) / 2, y: (north + south) / 2, zoom }, 0, (insets.top - insets.bottom) / 2);
-}
-
 /** Whether a point is on the map, or within `margin` of its edges. */
 export function isInView(point: Point, camera: Camera, size: Size, margin: number): boolean {
   const world = worldSize(camera.zoom);
@@ -129,6 +95,11 @@ export function isInView(point: Point, camera: Camera, size: Size, margin: numbe
     Math.abs(nearestCopy(point.x, camera.x) - camera.x) * world <= size.width / 2 + margin
   );
 }
+
+/** A longer flight would be a blur, and would fetch every tile on its way. */
+export const isShortFlight = (from: Camera, to: Camera, size: Size): boolean =>
+  Math.abs(to.zoom - from.zoom) <= 5 &&
+  isInView(to, { ...from, zoom: Math.min(from.zoom, to.zoom) }, size, size.height);
 
 /** How far from the origin the camera may stray on screen. */
 export const ORIGIN_REACH = 8192;

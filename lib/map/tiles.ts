@@ -2,7 +2,6 @@ import { worldSize, type Camera, type Size } from './camera';
 
 /** Like a point's, `x` runs on past the world's edges. */
 export interface Tile {
-  key: string;
   z: number;
   x: number;
   y: number;
@@ -16,8 +15,7 @@ export function tilesInView(camera: Camera, size: Size): Tile[] {
   const [middleX, middleY] = [camera.x * count, camera.y * count];
   const tiles: Tile[] = [];
   for (let y = Math.max(0, Math.floor(middleY - down)); y < Math.min(count, middleY + down); y++) {
-    for (let x = Math.floor(middleX - across); x < middleX + across; x++)
-      tiles.push({ key: `${z}/${x}/${y}`, z, x, y });
+    for (let x = Math.floor(middleX - across); x < middleX + across; x++) tiles.push({ z, x, y });
   }
   const offCentre = ({ x, y }: Tile) => Math.hypot(x + 0.5 - middleX, y + 0.5 - middleY);
   return tiles.sort((a, b) => offCentre(a) - offCentre(b));
@@ -34,8 +32,7 @@ const FURTHEST_STAND_IN = 4;
 
 /** Loaded tiles of other zooms that cover for wanted ones which have not arrived. */
 export function standIns(wanted: readonly Tile[], loaded: readonly Tile[]): Tile[] {
-  const arrived = new Set(loaded.map(({ key }) => key));
-  const missing = wanted.filter(({ key }) => !arrived.has(key));
+  const missing = wanted.filter((tile) => !loaded.some((other) => other.z === tile.z && shareGround(other, tile)));
   return loaded.filter((tile) =>
     missing.some((gap) => Math.abs(gap.z - tile.z) <= FURTHEST_STAND_IN && shareGround(gap, tile)),
   );

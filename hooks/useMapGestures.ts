@@ -1,0 +1,73 @@
+import { useCallback, useMemo, useRef } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { panBy, pointAt, zoomAbout, type Point, type Size } from '@/lib/map/camera';
+import { useLatest } from './useLatest';
+import type { Steering } from './useMapCamera';
+
+export const ZOOM_MS = 260;
+const COAST_SECONDS = 0.9;
+const SLOWEST_FLING = 120;
+const FASTEST_FLING = 4000;
+// Less than a scroll view asks for, so that a map inside a form takes the drag first.
+const DRAG_SLOP = 6;
+
+interface MapGestures {
+  /** For the whole map, so that a drag can start on a pin. */
+  moves: ComposedGesture;
+  /** For the ground alone. */
+  taps: ComposedGesture;
+  /** A browser ends a drag that began on a pin with a click on that pin. This tells it from a real one. */
+  justDragged(): boolean;
+}
+
+const CLICK_AFTER_DRAG_MS = 100;
+
+export function useMapGestures(steering: Steering, size: Size, onTap?: (point: Point) => void): MapGestures {
+  const calm = useReducedMotion();
+  const pinched = useSharedValue(false);
+  const dragEnd = useRef(0);
+  const latestTap = useLatest(onTap);
+  const tapAt = useCallback((point: Point) => latestTap.current?.(point), [latestTap]);
+  const markDrag = useCallback(
+    (dragging: boolean) => void (dragEnd.current = dragging ? Infinity : performance.now()),
+    [],
+  );
+  const justDragged = useCallback(() => performance.now() - dragEnd.current < CLICK_AFTER_DRAG_MS, []);
+
+  return useMemo(() => {
+    const { current, heading, hold, glide } = steering;
+
+    const drag = Gesture.Pan()
+      .minDistance(DRAG_SLOP)
+      .averageTouches(true)
+      .onBegin(() => pinched.set(false))
+      .onStart(() => scheduleOnRN(markDrag, true))
+      .onChange(({ changeX, changeY }) => hold(panBy(current(), changeX, changeY)))
+      .onEnd(({ velocityX, velocityY }) => {
+        const speed = Math.hypot(velocityX, velocityY);
+        const coasts = speed > SLOWEST_FLING && !pinched.get() && !calm;
+        // A cubic ease starts at three times its mean speed, so this takes over from the finger without a jolt.
+        const reach = coasts ? (Math.min(1, FASTEST_FLING / speed) * COAST_SECONDS) / 3 : 0;
+        glide(panBy(current(), velocityX * reach, velocityY * reach), coasts ? COAST_SECONDS * 1000 : 0);
+        scheduleOnRN(markDrag, false);
+      });
+
+    const pinch = Gesture.Pinch()
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        pinched.set(true);
+        hold(zoomAbout(current(), Math.log2(scaleChange), pointAt(current(), size, focalX, focalY)));
+      })
+      .onEnd(() => glide(current(), 0));
+
+    const doubleTap = Gesture.Tap()
+      .numberOfTaps(2)
+      .maxDelay(250)
+      .onEnd(({ x, y }) => glide(zoomAbout(heading(), 1, pointAt(current(), size, x, y)), ZOOM_MS));
+
+    const tap = Gesture.Tap().onEnd(({ x, y }) => scheduleOnRN(tapAt, pointAt(current(), size, x, y)));
+
+    return { moves: Gesture.Simultaneous(drag, pinch), taps: Gesture.Exclusive(doubleTap, tap), justDragged };
+  }, [steering, size, calm, pinched, markDrag, tapAt, justDragged]);
+}
