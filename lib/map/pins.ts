@@ -24,9 +24,10 @@ export interface Pin extends Point {
 export interface PinFilter {
   verdict: VerdictFilter;
   listId: string | null;
-  /** Only places open at this time. */
-  openAt: Date | null;
+  openOnly: boolean;
 }
+
+export const EVERY_PIN: PinFilter = { verdict: 'all', listId: null, openOnly: false };
 
 export interface MapContents {
   summaries: PlaceSummary[];
@@ -50,7 +51,7 @@ export const bareSummary = (place: Place): PlaceSummary => ({
   lists: [],
 });
 
-export const readLastPin = (db: Reader): Promise<LatLng | null> =>
+const readLastPin = (db: Reader): Promise<LatLng | null> =>
   db.first<LatLng>(
     `SELECT lat, lng FROM (
        SELECT placeId, createdAt AS at FROM reviews WHERE published = 1 AND deletedAt IS NULL
@@ -66,7 +67,11 @@ export async function readMapContents(db: Reader, guestId?: string): Promise<Map
 }
 
 /** One pin for each place that has a position and passes the filter. */
-export function pinsFor(summaries: readonly PlaceSummary[], { verdict, listId, openAt }: PinFilter): Pin[] {
+export function pinsFor(
+  summaries: readonly PlaceSummary[],
+  { verdict, listId, openOnly }: PinFilter,
+  now: Date,
+): Pin[] {
   const pins: Pin[] = [];
   for (const whole of summaries) {
     const { place } = whole;
@@ -74,10 +79,16 @@ export function pinsFor(summaries: readonly PlaceSummary[], { verdict, listId, o
     if (!position || (verdict !== 'all' && whole.verdict !== verdict)) continue;
     // Within one list, a pin wears that list's icon.
     const summary = listId ? { ...whole, lists: whole.lists.filter(({ id }) => id === listId) } : whole;
-    if ((listId && summary.lists.length === 0) || (openAt && !isOpenNow(place, openAt))) continue;
+    if ((listId && summary.lists.length === 0) || (openOnly && !isOpenNow(place, now))) continue;
     const { x, y } = project(position);
     pins.push({ x, y, id: place.id, name: place.name, kind: pinKind(summary), summary });
   }
   const byKind = groupBy(pins, ({ kind }) => kind);
   return PIN_KINDS.flatMap((kind) => byKind.get(kind) ?? []);
+}
+
+export function tallyKinds(pins: readonly Pin[]): Record<PinKind, number> {
+  const tally = { gem: 0, listed: 0, disappointment: 0, other: 0, closed: 0 };
+  for (const { kind } of pins) tally[kind]++;
+  return tally;
 }
