@@ -1,3 +1,4 @@
+import { createSignal } from '@/lib/base/signal';
 import type { Person } from '@/lib/base/types';
 import { condition } from '@/lib/db/conditions';
 import type { Reader, Transaction } from '@/lib/db/database';
@@ -13,6 +14,8 @@ type Ties = Omit<Friend, keyof Person>;
 
 const NO_TIES: Ties = { following: false, followsMe: false, blocked: false };
 
+export const newFollow = createSignal();
+
 /** Everyone with a follow in either direction, by name. */
 export const readFriends = (db: Reader): Promise<Friend[]> =>
   readWhere(db, friendsTable, 'following OR followsMe ORDER BY folded');
@@ -20,6 +23,9 @@ export const readFriends = (db: Reader): Promise<Friend[]> =>
 export const readBlocked = (db: Reader): Promise<Friend[]> => readWhere(db, friendsTable, 'blocked ORDER BY folded');
 
 export const readFriend = (db: Reader, id: string): Promise<Friend | null> => readById(db, friendsTable, id);
+
+export const readFriendCounts = (db: Reader): Promise<{ followers: number; following: number } | null> =>
+  db.first('SELECT total(followsMe) AS followers, total(following) AS following FROM friends');
 
 /** Stores how the user stands with these people, and drops the meals of anyone no longer followed. */
 export async function keepFriends(tx: Transaction, friends: readonly Friend[]): Promise<void> {
@@ -51,6 +57,7 @@ async function changeTies(services: Services, person: Person, call: string, ties
 
 export async function follow(services: Services, person: Person): Promise<void> {
   await changeTies(services, person, 'follow_person', { following: true, blocked: false });
+  newFollow.emit();
   nudgePushes(services);
 }
 

@@ -1,8 +1,9 @@
 import { limits } from '@/constants/limits';
 import { groupBy } from '@/lib/base/collections';
 import type { LatLng, Person, Place, Verdict } from '@/lib/base/types';
-import { condition } from '@/lib/db/conditions';
+import { condition, every } from '@/lib/db/conditions';
 import type { Reader } from '@/lib/db/database';
+import { coarsely } from '@/lib/places/catalogueSearch';
 import { METRES_A_DEGREE, metresTo } from '@/lib/places/distance';
 import type { Services } from '@/lib/services';
 import { fetchMeals, placeOf, readFriendMeals, type FriendMeal } from './friendMeals';
@@ -46,7 +47,8 @@ export async function readFriendPlacesNear(db: Reader, fix: LatLng | null): Prom
 }
 
 /** The server hears the position only to about a kilometre. */
-export async function refreshFriendPlacesNear(services: Services, fix: LatLng): Promise<void> {
-  const [near_lat, near_lng] = [fix.lat, fix.lng].map((degrees) => Math.round(degrees * 100) / 100);
-  await fetchMeals(services, { call: 'friend_meals_near', args: { near_lat, near_lng }, recheck: condition('TRUE') });
+export async function refreshFriendPlacesNear(services: Services, fix: LatLng | null): Promise<void> {
+  if (!fix) return;
+  const { lat, lng } = coarsely(fix);
+  await fetchMeals(services, { call: 'friend_meals_near', args: { near_lat: lat, near_lng: lng }, recheck: every() });
 }
