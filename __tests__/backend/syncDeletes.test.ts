@@ -1,10 +1,11 @@
 import { serverSql } from '@/dev/serverSql';
 import { editMeal, editNote, labelledPhoto, labelledPicture, writeMeal } from '@/dev/sync/meals';
 import { loseReply, unreachable } from '@/dev/sync/network';
+import { objectsOf } from '@/dev/sync/serverJournal';
 import { deleteReview } from '@/lib/reviews/save';
 import { downloadAllPictures } from '@/lib/sync/downloads';
 import { isAllSynced } from '@/lib/sync/status';
-import { aMomentPasses, mealsOn, objectsOf, openPhone, photosOn, picturesOn, sync, twoPhones } from './support/phones';
+import { aMomentPasses, mealsOn, openPhone, photosOn, picturesOn, sync, twoPhones } from './support/phones';
 
 async function sharedMeal() {
   const [a, b] = await twoPhones();

@@ -10,7 +10,7 @@ export type Meddler = (pass: () => Promise<Response>, request: Sent) => Promise<
 export const unreachable = (): Promise<Response> => Promise.reject(new TypeError('Network request failed'));
 
 /** The server does the work, and the phone never hears. */
-export const loseReply: Meddler = async (pass) => {
+export const loseReply = async (pass: () => Promise<Response>): Promise<Response> => {
   await (await pass()).arrayBuffer();
   return unreachable();
 };

@@ -1,6 +1,6 @@
 import type { Transaction } from '@/lib/db/database';
+import { forgetFriendPictures } from '@/lib/photos/friendPictures';
 import type { Services } from '@/lib/services';
-import { clearFriendPictures } from './friendPictures';
 import { deviceSync } from './link';
 
 /** Cuts whatever sync is doing, and runs `job` while none of it can read or write the journal. */
@@ -28,7 +28,7 @@ export async function forgetSyncState(tx: Transaction): Promise<void> {
 export async function resetSync(services: Services): Promise<void> {
   await services.db.write(forgetSyncState);
   await deviceSync(services).queue.clear();
-  await clearFriendPictures(services);
+  await forgetFriendPictures(services);
 }
 
 /** Gives every failed or waiting change a fresh 24 hours, starting now. */

@@ -1,11 +1,11 @@
 import { chunk } from '@/lib/base/collections';
 import { Cancelled, throwIfCancelled, UserError } from '@/lib/base/errors';
 import type { PhotoRef, PhotoSize } from '@/lib/base/types';
+import { cacheFriendPicture, friendPicturePath } from '@/lib/photos/friendPictures';
 import { picturePath } from '@/lib/photos/pictures';
 import { isRefusal, needRemote } from '@/lib/remote/calls';
 import { downloadObject } from '@/lib/remote/objects';
 import type { Services } from '@/lib/services';
-import { cacheFriendPicture, FRIENDS_FOLDER } from './friendPictures';
 import { deviceSync } from './link';
 import { BUCKET, objectName } from './server';
 
@@ -65,7 +65,7 @@ export async function fetchPicture(services: Services, photo: PhotoRef, size: Ph
     return ownPath;
   }
 
-  const path = objectName(`${FRIENDS_FOLDER}/${owner}/${pictureId}.jpg`, size);
+  const path = friendPicturePath(owner, pictureId, size);
   await once(services, path, async () => {
     if (!(await files.exists(path)))
       await cacheFriendPicture(services, path, await download(services, remoteKey, size));

@@ -49,13 +49,14 @@ language plpgsql set search_path = '' as $$
 declare
   held public.reviews;
   draft public.reviews;
-  others uuid[] := '{}';
+  returned uuid[] := '{}';
   later boolean;
   shared constant boolean := sent.published and sent.audience = 'followers' and sent.deleted_at is null;
 begin
   if sent.deleted_at is not null then
     select null, '', '', null, null, false, null
     into sent.place_id, sent.dish, sent.note, sent.verdict, sent.visited_on, sent.published, sent.cover_photo_id;
+    returned := array[sent.id];
   end if;
 
   select * into held from public.reviews where id = sent.id;
@@ -63,7 +64,7 @@ begin
     sent.shared_at := case when shared then now() end;
     sent.is_news := shared and sent.is_news is true;
     insert into public.reviews select sent.*;
-    return '{}';
+    return returned;
   end if;
 
   if held.owner_id is distinct from sent.owner_id then
@@ -87,14 +88,14 @@ begin
   end if;
   if draft.id is not null then
     select private.next_id(sent.owner_id, sent.id), false, sent.version into draft.id, draft.published, draft.version;
-    others := private.merge_review(draft) || draft.id;
+    returned := returned || private.merge_review(draft) || draft.id;
     draft := private.standing_review(sent.owner_id, draft.id);
     update public.photos set review_id = draft.id, version = sent.version
     where review_id = sent.id and deleted_at is null and draft.deleted_at is null;
   end if;
 
   if held.deleted_at is not null or (not later and sent.deleted_at is null) then
-    return others || sent.id;
+    return returned || sent.id;
   end if;
 
   update public.reviews set
@@ -112,7 +113,7 @@ begin
       sent.deleted_at, sent.updated_at, sent.device_id, sent.version
     );
   end if;
-  return others;
+  return returned;
 end $$;
 
 -- A draft to hold a picture that was edited after its photo was deleted: it must not return to the meal itself.

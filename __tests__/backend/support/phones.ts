@@ -1,7 +1,6 @@
 import { anotherDevice, signUpDevice, type AccountDevice } from '@/dev/accounts';
 import { openNodeDriver } from '@/dev/nodeDriver';
 import { openNodeServices } from '@/dev/nodeServices';
-import { serverSql } from '@/dev/serverSql';
 import { createNetwork } from '@/dev/sync/network';
 import { createClock } from '@/lib/base/clock';
 import { readWhere } from '@/lib/db/table';
@@ -50,13 +49,6 @@ export async function picturesOn(phone: Phone, reviewId: string) {
   const paths = await Promise.all((await photosOn(phone, reviewId)).map((photo) => fetchPicture(phone, photo, 'full')));
   const files = await Promise.all(paths.map(phone.files.read));
   return files.map((bytes) => Buffer.from(bytes).toString().replace(' full', ''));
-}
-
-export async function objectsOf({ id }: Phone) {
-  const rows = await serverSql(`select name from storage.objects where bucket_id = 'photos' and name like $1`, [
-    `${id}/%`,
-  ]);
-  return rows.map(({ name }): string => name);
 }
 
 /** What the phone has uploaded since its requests were last looked at, as "label size". */
