@@ -3,7 +3,7 @@ export type Cell = string | number | null;
 const STARTS_FORMULA = /^(?=\s*[=+\-@＝＋－＠]|[\t\r])/;
 
 // Where lists are written with semicolons, Excel ignores our quotes, so a cell can also start after one or a new line.
-const HIDES_FORMULA = /([;\r\n])(?="?(?:[=@]|[+-]\S))/g;
+const HIDES_FORMULA = /([;\r\n])(?="*(?:[=@]|[+-]\S))/g;
 
 function cell(value: Cell): string {
   if (typeof value !== 'string') return String(value ?? '');
