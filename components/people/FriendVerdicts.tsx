@@ -5,9 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { VerdictBadge } from '@/components/ui/VerdictBadge';
-import { useFetched } from '@/hooks/useFetched';
+import { useFetchedMeals } from '@/hooks/useFetchedMeals';
 import { useLive } from '@/hooks/useLive';
-import { useNewFollow } from '@/hooks/useNewFollow';
 import { useToday } from '@/hooks/useNow';
 import { recentDate } from '@/lib/base/dates';
 import { dotted } from '@/lib/base/text';
@@ -27,7 +26,7 @@ export function FriendVerdicts({ placeId }: Props) {
   const today = useToday();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const { data: visits = [] } = useLive(readVerdictsAt, ['friendMeals'], placeId);
-  useNewFollow(useFetched(refreshVerdictsAt, placeId).reload);
+  useFetchedMeals(refreshVerdictsAt, placeId);
   if (visits.length === 0) return null;
 
   return (

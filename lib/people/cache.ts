@@ -1,10 +1,13 @@
 import type { PhotoRef } from '@/lib/base/types';
 import { every, type Condition } from '@/lib/db/conditions';
-import type { Transaction } from '@/lib/db/database';
+import type { Reader, Transaction } from '@/lib/db/database';
 import { ANY_OF, anyOf } from '@/lib/db/driver';
 import { readWhere } from '@/lib/db/table';
 import type { Services } from '@/lib/services';
 import { friendMealsTable, type SharedReview } from './tables';
+
+export const readFollowedIds = async (db: Reader): Promise<string[]> =>
+  (await db.all<{ id: string }>('SELECT id FROM friends WHERE following ORDER BY id')).map(({ id }) => id);
 
 /** A private place was shown only through these meals, so it goes with the last of them. */
 export async function dropPrivatePlaces(tx: Transaction, meals: readonly SharedReview[]): Promise<void> {
@@ -31,8 +34,7 @@ export async function dropMeals(tx: Transaction, which: Condition): Promise<Shar
 
 /** Removes the cached files of these photos, and of everyone who is not followed. */
 export async function dropPictures({ db, files }: Services, photos: readonly PhotoRef[] = []): Promise<void> {
-  const followed = await db.all<{ id: string }>('SELECT id FROM friends WHERE following');
-  const owners = new Set(followed.map(({ id }) => id));
+  const owners = new Set(await readFollowedIds(db));
   const withdrawn = new Set(photos.map(({ pictureId }) => pictureId));
   const paths = await files.list('friends');
   await files.remove(paths.filter((path) => !owners.has(path.split('/')[1]) || withdrawn.has(path.split(/[/.]/)[2])));

@@ -1,4 +1,3 @@
-import { createSignal } from '@/lib/base/signal';
 import type { Person } from '@/lib/base/types';
 import { condition } from '@/lib/db/conditions';
 import type { Reader, Transaction } from '@/lib/db/database';
@@ -13,8 +12,6 @@ import { friendsTable, type Friend } from './tables';
 type Ties = Omit<Friend, keyof Person>;
 
 const NO_TIES: Ties = { following: false, followsMe: false, blocked: false };
-
-export const newFollow = createSignal();
 
 /** Everyone with a follow in either direction, by name. */
 export const readFriends = (db: Reader): Promise<Friend[]> =>
@@ -57,7 +54,6 @@ async function changeTies(services: Services, person: Person, call: string, ties
 
 export async function follow(services: Services, person: Person): Promise<void> {
   await changeTies(services, person, 'follow_person', { following: true, blocked: false });
-  newFollow.emit();
   nudgePushes(services);
 }
 

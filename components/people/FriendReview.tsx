@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { savePlaceToList } from '@/components/lists/pickList';
+import { Missing } from '@/components/shell/Missing';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { LoadedPage } from '@/components/ui/LoadedPage';
+import { Page } from '@/components/ui/Page';
+import { ReviewBody } from '@/components/wall/ReviewBody';
+import { useFetchedMeals } from '@/hooks/useFetchedMeals';
+import { useLive } from '@/hooks/useLive';
+import { services } from '@/lib/boot/services';
+import { placeOf, readFriendMeal, refreshFriendMeal } from '@/lib/people/friendMeals';
+import { refreshReactions } from '@/lib/people/reactions';
+import { showPersonMenu } from './personMenu';
+import { PersonRow } from './PersonRow';
+import { ReactionBar } from './ReactionBar';
+import { StaleStrip } from './StaleStrip';
+
+interface Props {
+  id: string;
+}
+
+export function FriendReview({ id }: Props) {
+  const { t } = useTranslation();
+  const kept = useLive(readFriendMeal, ['friendMeals'], id);
+  const { data: readable, error, reload } = useFetchedMeals(refreshFriendMeal, id);
+  const title = t('journal.review.title');
+  if (readable === false) return <Missing title={t('people.review.goneTitle')} body={t('people.review.goneBody')} />;
+
+  return (
+    <LoadedPage title={title} live={{ data: kept.data ?? undefined, error: error ?? kept.error, reload }}>
+      {(meal) => (
+        <Page
+          title={title}
+          scroll={false}
+          actions={
+            <IconButton
+              bare
+              icon="ellipsis-horizontal"
+              label={t('common.more')}
+              onPress={() => showPersonMenu(meal.author, id)}
+            />
+          }
+          top={<StaleStrip error={error} onRetry={reload} />}
+          footer={
+            <ButtonRow>
+              <Button
+                grow
+                kind="outline"
+                icon="bookmark"
+                label={t('lists.addToList')}
+                onPress={() => savePlaceToList(placeOf(meal))}
+              />
+            </ButtonRow>
+          }
+        >
+          <ReviewBody
+            review={meal}
+            startAt={meal.coverAt}
+            byline={<PersonRow flush brief person={meal.author} />}
+            onRefresh={() => Promise.allSettled([reload(), refreshReactions(services(), id)])}
+          >
+            <ReactionBar reviewId={id} />
+          </ReviewBody>
+        </Page>
+      )}
+    </LoadedPage>
+  );
+}
