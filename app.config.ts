@@ -2,7 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const IDENTIFIER = 'app.dishmanac';
-const NAVY = '#040C17';
+// Expo loads this file by itself, so it repeats these from theme/palettes.ts. A test holds the two together.
+const light = { canvas: '#F3F7FB', action: '#00636A' };
+const dark = { canvas: '#040C17', action: '#22DDD6' };
 const PHOTOS_READ = 'Dishmanac opens your library so you can choose photos of a meal.';
 
 const config: ExpoConfig = {
@@ -21,7 +23,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-monochrome.png',
-      backgroundColor: NAVY,
+      backgroundColor: dark.canvas,
     },
     blockedPermissions: [
       'WRITE_CONTACTS',
@@ -32,12 +34,13 @@ const config: ExpoConfig = {
       'READ_MEDIA_VISUAL_USER_SELECTED',
     ].map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single', favicon: './assets/favicon.png', themeColor: NAVY },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: dark.canvas },
   experiments: { typedRoutes: true },
   plugins: [
+    ['./plugins/launchAppearance', { light, dark }],
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/notification.png', color: '#00636A' }],
+    ['expo-notifications', { icon: './assets/notification.png', color: light.action }],
     [
       'expo-location',
       {

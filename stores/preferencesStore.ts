@@ -7,6 +7,8 @@ interface Preferences {
   welcomed: boolean;
   theme: ThemeChoice;
   listOrder: ListOrder;
+  /** The ISO country whose local numbers the address book holds. */
+  homeCountry: string | null;
 }
 
 const KEY = 'preferences';
@@ -15,6 +17,7 @@ export const usePreferencesStore = create<Preferences>(() => ({
   welcomed: false,
   theme: 'system',
   listOrder: 'added',
+  homeCountry: null,
 }));
 
 export async function loadPreferences(): Promise<void> {

@@ -2,6 +2,7 @@ import account from './account.json';
 import archive from './archive.json';
 import common from './common.json';
 import compose from './compose.json';
+import countries from './countries.json';
 import editor from './editor.json';
 import errors from './errors.json';
 import importing from './importing.json';
@@ -21,6 +22,7 @@ export default {
   archive,
   common,
   compose,
+  countries,
   editor,
   errors,
   importing,
