@@ -18,8 +18,9 @@ const ICONS = {
 
 interface Props {
   reviewId: string;
-  /** Adds the word, and a Retry button if it failed, so it must not be inside anything that can be pressed. */
   labelled?: boolean;
+  /** Adds a Retry button if it failed, so the mark must not be inside anything that can be pressed. */
+  withRetry?: boolean;
 }
 
 function RetryButton({ reviewId }: Props) {
@@ -32,7 +33,7 @@ function RetryButton({ reviewId }: Props) {
   return <Button small kind="plain" label={t('sync.retry')} busy={busy} onPress={retry} />;
 }
 
-export function SyncMark({ reviewId, labelled }: Props) {
+export function SyncMark({ reviewId, labelled, withRetry }: Props) {
   const { t } = useTranslation();
   const state = useSyncStore(({ report }) => {
     const found = report && (report.reviews.get(reviewId) ?? 'synced');
@@ -50,7 +51,7 @@ export function SyncMark({ reviewId, labelled }: Props) {
           {word}
         </Txt>
       )}
-      {labelled && state === 'failed' && <RetryButton reviewId={reviewId} />}
+      {withRetry && state === 'failed' && <RetryButton reviewId={reviewId} />}
     </View>
   );
 }
