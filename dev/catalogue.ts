@@ -28,6 +28,10 @@ export async function addToCatalogue(invented: InventedPlace[]): Promise<(PlaceF
   return places;
 }
 
+export async function removeFromCatalogue(places: { id: string }[]): Promise<void> {
+  await serverSql('delete from public.places where id = any ($1)', [places.map(({ id }) => id)]);
+}
+
 export const corpusPlaceFiles = (): string[] =>
   (hasCorpus ? readdirSync(corpusPath('places')) : [])
     .filter((name) => name.endsWith('.gz'))

@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useReducer, useState } from 'react';
+import { useMemo } from 'react';
 import type { LatLng, PlaceFacts } from '@/lib/base/types';
 import { services } from '@/lib/boot/services';
 import { coarsely, fetchAround, fetchCandidates } from '@/lib/places/catalogueSearch';
 import { nearestFirst, rankMatches } from '@/lib/places/ranking';
-import { useLatest } from './useLatest';
+import { useNewestReply } from './useNewestReply';
 
 export interface Found {
   places: PlaceFacts[];
@@ -13,38 +13,9 @@ export interface Found {
   retry(): void;
 }
 
-const TYPING_PAUSE_MS = 150;
-
-/** Asks again when `question` changes. The earlier request is cancelled, so a late reply never replaces a newer one. */
-function useNewestReply<T>(question: unknown[], request: (signal: AbortSignal) => Promise<T[]>, delayMs: number) {
-  const [attempt, retry] = useReducer((count: number) => count + 1, 0);
-  const asked = JSON.stringify([attempt, ...question]);
-  const [reply, setReply] = useState<{ to: string; rows: T[]; error?: unknown }>({ to: '', rows: [] });
-  const latest = useLatest(request);
-
-  useEffect(() => {
-    const asking = new AbortController();
-    const timer = setTimeout(async () => {
-      const outcome = await latest.current(asking.signal).then(
-        (rows) => ({ rows }),
-        (error: unknown) => ({ rows: [], error }),
-      );
-      if (!asking.signal.aborted) setReply({ to: asked, ...outcome });
-    }, delayMs);
-    return () => {
-      clearTimeout(timer);
-      asking.abort();
-    };
-  }, [asked, delayMs, latest]);
-
-  return { rows: reply.rows, error: reply.error, waiting: reply.to !== asked, retry };
-}
-
 export function useCatalogueMatches(words: string[], near: LatLng | null): Found {
-  const { rows, ...state } = useNewestReply(
-    [words, near && coarsely(near)],
-    (signal) => fetchCandidates(services(), words, near, signal),
-    TYPING_PAUSE_MS,
+  const { rows, ...state } = useNewestReply([words, near && coarsely(near)], (signal) =>
+    fetchCandidates(services(), words, near, signal),
   );
   return { ...state, places: useMemo(() => rankMatches(rows, words, near), [rows, words, near]) };
 }

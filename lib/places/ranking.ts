@@ -37,7 +37,7 @@ function nearlyStarts(text: string, typed: string): boolean {
   );
 }
 
-const nearlyEquals = (text: string, typed: string) =>
+export const nearlyEquals = (text: string, typed: string): boolean =>
   Math.max(text.length, typed.length) >= 3 && nearlyStarts(`${text}\n\n`, `${typed}\n\n`);
 
 // With a typo allowed, a few letters would be the start of almost anything.

@@ -11,7 +11,7 @@ const UNSPACED = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3005\\u3041-\\
 const UNSPACED_WORD = new RegExp(`^[${UNSPACED}]`);
 const WORD = new RegExp(`[${UNSPACED}]+|[^ ${UNSPACED}]+`, 'g');
 
-function wordsOf(text: string): string[] {
+export function wordsOf(text: string): string[] {
   const plain = fold(text)
     .replace(/['`ʼ]/g, '')
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')

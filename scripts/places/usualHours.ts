@@ -11,8 +11,8 @@ const HOLIDAY_AMONG_DAYS = new RegExp(`,${HOLIDAY}|${HOLIDAY},(?! )`, 'g');
 const HOLIDAY_ALONE = new RegExp(HOLIDAY, 'g');
 const A_YEAR_LONG_PAST = '1999';
 const FOLLOWS_THE_SUN = /sunrise|sunset|dawn|dusk/;
-/** Up to this many days a year may differ, as with "Dec 24-26 off". More is a season. */
-const MOST_HOLIDAYS = 14;
+/** Up to this many days a year may differ, as with "Dec 24-26 off". More is a season, or a monthly rule. */
+const MOST_HOLIDAYS = 10;
 
 function withoutHolidays(value: string): string {
   return new OpeningHours(value, ANYWHERE)
@@ -22,7 +22,7 @@ function withoutHolidays(value: string): string {
 }
 
 /** The openings on a day counted from a Monday, or null if any is uncertain. The library works in local time. */
-function openingsOn(rules: OpeningHours, monday: Date, day: number): Stretch[] | null {
+function readDay(rules: OpeningHours, monday: Date, day: number): Stretch[] | null {
   const midnight = (days: number) => new Date(monday.getFullYear(), monday.getMonth(), monday.getDate() + days);
   const end = midnight(day + 1);
   const minuteOf = (at: Date) => (day % 7) * DAY + (at < end ? at.getHours() * 60 + at.getMinutes() : DAY);
@@ -38,7 +38,7 @@ function usualWeek(rules: OpeningHours, today: Date): Stretch[] | null {
   const stretches: Stretch[] = [];
   let holidays = 0;
   for (let weekday = 0; weekday < 7; weekday++) {
-    const days = Array.from({ length: weeks }, (_, week) => openingsOn(rules, monday, week * 7 + weekday));
+    const days = Array.from({ length: weeks }, (_, week) => readDay(rules, monday, week * 7 + weekday));
     const [usual] = [...groupBy(days, (day) => JSON.stringify(day)).values()].sort((a, b) => b.length - a.length);
     holidays += weeks - usual.length;
     if (!usual[0] || holidays > MOST_HOLIDAYS) return null;

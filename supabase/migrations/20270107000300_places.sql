@@ -12,6 +12,11 @@ language sql immutable parallel safe as $$
     generate_series(-steps, steps) north, generate_series(-steps, steps) east;
 $$;
 
+-- As if the earth were flat: good enough to choose the places whose distance the phone then measures.
+create function private.km_between(lat float8, lng float8, near_lat float8, near_lng float8) returns float8
+language sql immutable parallel safe
+return 111.2 * sqrt((lat - near_lat) ^ 2 + ((180 - abs(abs(lng - near_lng) - 180)) * cosd(near_lat)) ^ 2);
+
 -- The catalogue: OpenStreetMap's food places, written by `npm run places:load` alone. Users' own places are never here.
 create table public.places (
   id uuid primary key,
@@ -110,16 +115,16 @@ create function public.places_around(near_lat float8, near_lng float8) returns j
 language sql stable security definer set search_path = '' as $$
   select coalesce(json_agg(private.place_facts(place)), '[]')
   from (
-    select id, greatest(north, east) <= 0.0065 as in_square,
-      row_number() over (order by north ^ 2 + (east * cosd(near_lat)) ^ 2) as nearness
-    from public.places, lateral (select abs(lat - near_lat) north, 180 - abs(abs(lng - near_lng) - 180) east) apart
+    select id, greatest(abs(lat - near_lat), abs(lng - near_lng)) <= 0.0065 as in_square,
+      row_number() over (order by private.km_between(lat, lng, near_lat, near_lng)) as nearness
+    from public.places
     where cell = any (array(select private.grid_cells_near(near_lat, near_lng, 50, 2))) and not closed_permanently
   ) near
   join public.places place using (id)
   where nearness <= case when in_square then 2500 else 100 end;
 $$;
 
-revoke all on function private.grid_cell, private.grid_cells_near, private.place_facts, public.load_places,
-  public.catalogue_revision, public.places_in_cells, public.places_around from public;
+revoke all on function private.grid_cell, private.grid_cells_near, private.km_between, private.place_facts,
+  public.load_places, public.catalogue_revision, public.places_in_cells, public.places_around from public;
 grant execute on function public.catalogue_revision, public.places_in_cells, public.places_around to anon, authenticated;
 grant execute on function public.load_places, private.grid_cell to service_role;

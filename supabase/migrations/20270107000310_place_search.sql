@@ -8,7 +8,7 @@ create extension if not exists pg_trgm with schema extensions;
 
 create function private.area_grids() returns float8[]
 language sql immutable parallel safe
-return '{25, 5, 1, 0.25, 0.05}'::float8[];
+return '{50, 10, 2, 0.4, 0.1}'::float8[];
 
 create function private.area_key(per_degree float8, cell int) returns text
 language sql immutable parallel safe
@@ -64,8 +64,13 @@ begin
     ids := array(
       select unnest(ids)
       union (
-        select id from public.places where private.search_keys(name_words || ' ' || kind_words, lat, lng) @@ here
-        limit case when grid = (private.area_grids())[1] then 20000 else 1000 end
+        select id from (
+          select id, lat, lng, name_words from public.places
+          where private.search_keys(name_words || ' ' || kind_words, lat, lng) @@ here
+          limit case when grid = (private.area_grids())[1] then 20000 else 3000 end
+        ) found
+        order by private.km_between(lat, lng, near_lat, near_lng), length(name_words)
+        limit 400
       )
     );
     exit when cardinality(ids) >= enough;
@@ -108,11 +113,12 @@ begin
   -- Close by, every name is read. A typo spares one half of what was typed, even a missing or a stray space.
   if length(letters) >= 3 then
     loose := loose || array(
-      select id from public.places
+      select id from public.places, lateral (select replace(name_words, ' ', '') as name_letters) unspaced
       where cell = any (array(select private.grid_cells_near(near_lat, near_lng, 50, 2)))
-        and (strpos(replace(name_words, ' ', ''), left(letters, half)) > 0
-          or strpos(replace(name_words, ' ', ''), substr(letters, half + 2)) > 0)
-      order by extensions.word_similarity(phrase, name_words) + extensions.similarity(letters, replace(name_words, ' ', '')) desc
+        and strpos(name_letters, left(letters, half)) + strpos(name_letters, substr(letters, half + 2)) > 0
+        -- Half of a few letters is in most names, so then the whole name must be about that short.
+        and (length(letters) > 6 or length(name_letters) <= length(letters) + 1 or strpos(name_letters, letters) > 0)
+      order by extensions.similarity(letters, name_letters) desc
       limit 40
     );
   end if;
@@ -128,9 +134,7 @@ begin
         partition by is_exact
         order by ln(greatest(km, 0.8)) - 4 * extensions.similarity(phrase, name_words), id
       ) as rank
-      from candidates join public.places using (id), lateral (
-        select coalesce(111.2 * |/ ((lat - near_lat) ^ 2 + ((180 - abs(abs(lng - near_lng) - 180)) * cosd(lat)) ^ 2), 1) as km
-      ) apart
+      from candidates join public.places using (id), private.km_between(lat, lng, near_lat, near_lng) km
     )
     select coalesce(json_agg(json_build_object(
       'place', private.place_facts(place), 'nameWords', name_words, 'kindWords', kind_words
