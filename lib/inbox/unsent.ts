@@ -10,6 +10,8 @@ export interface UnsentQueue<T> {
   read(db: Reader, ownerId: string | null): Promise<T[]>;
   /** Stops at the first failure and throws it. That action stays, with those behind it. */
   flush(services: Services): Promise<void>;
+  /** Runs a job while nothing is being sent, so that no action can be missing from both the queue and a reply. */
+  meanwhile<R>(services: Services, job: () => Promise<R>): Promise<R>;
   /** Takes an action back, unless it has left already. */
   withdraw(services: Services, subject: string): Promise<boolean>;
 }
@@ -61,6 +63,7 @@ export function defineUnsent<T>(kind: string, send: (services: Services, action:
       return rows.map(({ action }) => JSON.parse(action));
     },
     flush: (services) => laneOf(services.db)(() => drain(services)),
+    meanwhile: ({ db }, job) => laneOf(db)(job),
     withdraw: ({ db }, subject) =>
       laneOf(db)(() =>
         db.write(async (tx) => {

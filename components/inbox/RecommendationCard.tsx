@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Tap } from '@/components/ui/Tap';
+import { useAction } from '@/hooks/useAction';
+import { useNow } from '@/hooks/useNow';
+import { groupBy } from '@/lib/base/collections';
+import { timeAgo } from '@/lib/base/dates';
+import { dotted } from '@/lib/base/text';
+import type { Place } from '@/lib/base/types';
+import type { Recommendation } from '@/lib/inbox/items';
+import type { PlaceCard } from '@/lib/inbox/sections';
+import { withoutRepeats } from '@/lib/inbox/tips';
+import { namesInWords } from '@/lib/inbox/wording';
+import { distanceLabel } from '@/lib/places/distance';
+import { openState } from '@/lib/places/openState';
+import { t } from '@/locales';
+import { useFix } from '@/stores/positionStore';
+import { openCard } from './cardActions';
+import { CardFooter } from './CardFooter';
+import { PlaceHeading } from './PlaceHeading';
+import { UnreadDot } from './UnreadDot';
+import { Voice } from './Voice';
+
+interface Props {
+  card: PlaceCard;
+  glowing: boolean;
+}
+
+const VOICES_AT_FIRST = 3;
+
+function sendersInWords(recommendations: Recommendation[]): string {
+  const senders = Array.from(groupBy(recommendations, ({ from }) => from.id).values(), ([{ from }]) => from);
+  const names = namesInWords(senders);
+  return recommendations.every(({ isReply }) => isReply)
+    ? t('inbox.card.tried', { names })
+    : t('inbox.card.recommends', { names, count: senders.length });
+}
+
+function hoursInWords(place: Place, now: Date): string | null {
+  const { open, label } = openState(place, now);
+  if (open === null) return null;
+  return open ? t('inbox.card.openNow') : label;
+}
+
+export function RecommendationCard({ card, glowing }: Props) {
+  const { place, recommendations } = card;
+  const now = useNow();
+  const fix = useFix();
+  const [open] = useAction(() => openCard(card));
+  const [heard, setHeard] = useState(VOICES_AT_FIRST);
+  const voices = withoutRepeats(recommendations);
+  const [newest] = voices;
+  const alone = voices.length === 1;
+
+  return (
+    <Card glowing={glowing ? 'highlight' : undefined}>
+      <Tap onPress={open}>
+        <PlaceHeading
+          lead={dotted(sendersInWords(recommendations), timeAgo(newest.createdAt, now.getTime()))}
+          name={place.name}
+          category={place.category}
+          cover={recommendations.find(({ review }) => review?.cover)?.review?.cover ?? null}
+          verdict={alone ? newest.verdict : null}
+          details={dotted(distanceLabel(place, fix) ?? place.address, hoursInWords(place, now))}
+          mark={recommendations.some(({ read }) => !read) && <UnreadDot />}
+        />
+      </Tap>
+      {voices.slice(0, heard).map((voice) => (
+        <Voice key={voice.id} recommendation={voice} named={!alone} />
+      ))}
+      {voices.length > heard && (
+        <Button
+          kind="plain"
+          label={t('inbox.card.moreVoices', { more: voices.length - heard })}
+          onPress={() => setHeard(Infinity)}
+        />
+      )}
+      <CardFooter card={card} />
+    </Card>
+  );
+}
