@@ -29,7 +29,7 @@ export async function readList(db: Reader, id: string): Promise<List | null> {
 
 export async function needList(db: Reader, id: string): Promise<List> {
   const list = await readList(db, id);
-  if (!list) throw new UserError('lists.gone.body');
+  if (!list) throw new UserError('lists.gone.error');
   return list;
 }
 
