@@ -20,6 +20,7 @@ const config: ExpoConfig = {
   android: {
     package: IDENTIFIER,
     versionCode: 1,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-monochrome.png',
@@ -40,7 +41,7 @@ const config: ExpoConfig = {
     ['./plugins/launchAppearance', { light, dark }],
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/notification.png', color: light.action }],
+    ['expo-notifications', { icon: './assets/notification.png', color: light.action, defaultChannel: 'friends' }],
     [
       'expo-location',
       {

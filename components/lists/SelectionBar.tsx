@@ -17,7 +17,7 @@ export function SelectionBar({ listId, places, onDone }: Props) {
   const { t } = useTranslation();
   const [move] = useAction(async () => (await movePlaces(listId, places)) && onDone());
   const [remove] = useAction(() => removePlaces(listId, places).then(onDone));
-  const [send] = useAction(() => recommend({ places }).then(onDone));
+  const [send] = useAction(async () => (await recommend({ places })) && onDone());
   if (places.length === 0)
     return (
       <Txt center color="fgQuiet">

@@ -9,7 +9,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useLive } from '@/hooks/useLive';
 import type { List, Place } from '@/lib/base/types';
 import { services } from '@/lib/boot/services';
-import { addToList, removeFromList } from '@/lib/lists/entries';
+import { addWithTips } from '@/lib/inbox/tips';
 import { readListChoices } from '@/lib/lists/overview';
 import { t } from '@/locales';
 import { openSheet, showError, snack } from '@/stores/promptStore';
@@ -70,10 +70,9 @@ export async function savePlaceToList(place: Place, chosen?: List): Promise<void
   if (!list) return;
   const { db } = services();
   await db
-    .write((tx) => addToList(tx, list.id, [{ place }]))
-    .then((added) => {
-      if (added)
-        snack(t('lists.added', { list: list.name }), () => db.write((tx) => removeFromList(tx, list.id, [place.id])));
+    .write((tx) => addWithTips(tx, list.id, place))
+    .then(({ isNew, undo }) => {
+      if (isNew) snack(t('lists.added', { list: list.name }), () => db.write(undo));
       else snack(t('lists.alreadyIn', { list: list.name }));
     }, showError);
 }

@@ -13,6 +13,7 @@ import { Txt } from '@/components/ui/Txt';
 import { VerdictBadge } from '@/components/ui/VerdictBadge';
 import { verdictLook } from '@/components/ui/verdictLook';
 import { Thumbnail } from '@/components/wall/Thumbnail';
+import { openReview } from '@/hooks/openReview';
 import { useLive } from '@/hooks/useLive';
 import { useToday } from '@/hooks/useNow';
 import { longDate } from '@/lib/base/dates';
@@ -26,8 +27,6 @@ interface Props {
 }
 
 const VISITS_SHOWN = 20;
-
-const openReview = (id: string) => router.push({ pathname: '/review/[id]', params: { id } });
 
 function Standing({ visits: [latest], tally, dishes }: PlaceHistory) {
   const { t } = useTranslation();

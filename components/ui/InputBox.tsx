@@ -6,13 +6,15 @@ import { joinStyles } from './joinStyles';
 export interface InputBoxProps extends Omit<TextInputProps, 'style' | 'children'> {
   label: string;
   invalid?: boolean;
+  /** For a multiline input that holds a sentence or two. */
+  compact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
 /** The bordered input inside Field and SearchField. */
-export function InputBox({ label, invalid, leading, trailing, onFocus, onBlur, ...input }: InputBoxProps) {
+export function InputBox({ label, invalid, compact, leading, trailing, onFocus, onBlur, ...input }: InputBoxProps) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
@@ -34,7 +36,7 @@ export function InputBox({ label, invalid, leading, trailing, onFocus, onBlur, .
           setFocused(false);
           onBlur?.(event);
         }}
-        style={joinStyles(styles, 'input', { multiline: input.multiline, afterLeading: leading })}
+        style={joinStyles(styles, 'input', { multiline: input.multiline, compact, afterLeading: leading })}
         {...input}
       />
       {trailing}
@@ -66,6 +68,7 @@ const useStyles = themedStyles((c) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  compact: { minHeight: 68, maxHeight: 110 },
   afterLeading: { paddingLeft: 8 },
   multiline: {
     minHeight: 100,

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { VerdictBadge } from '@/components/ui/VerdictBadge';
 import { limits } from '@/constants/limits';
+import { openReview } from '@/hooks/openReview';
 import { useToday } from '@/hooks/useNow';
 import { recentDate } from '@/lib/base/dates';
 import { dotted } from '@/lib/base/text';
@@ -36,7 +36,7 @@ export const MealCard = memo(function MealCard({ meal, author, reactions = 0, ma
   const { id, place, cover, verdict, dish } = meal;
   const photos = Math.min(meal.photoCount, limits.photos);
   return (
-    <Card flush onPress={() => router.push({ pathname: '/review/[id]', params: { id } })}>
+    <Card flush onPress={() => openReview(id)}>
       {cover ? (
         <View>
           <PhotoImage photo={cover} size="small" style={styles.cover} />

@@ -101,7 +101,7 @@ export function OwnReview({ review }: Props) {
         {signedIn && (
           <View style={styles.standing}>
             <Badge color="fgQuiet" icon={AUDIENCE_ICONS[audience]} label={t(`journal.audience.${audience}`)} />
-            <SyncMark labelled reviewId={id} />
+            <SyncMark labelled withRetry reviewId={id} />
           </View>
         )}
       </ReviewBody>
