@@ -27,12 +27,12 @@ export const isHandleFree = (services: Services, typed: string, signal?: AbortSi
 
 export async function claimProfile(services: Services, id: string, input: ProfileInput): Promise<Person> {
   try {
-    return await unwrap(
+    const [person] = await unwrap(
       profiles(services)
         .insert({ id, ...columnsOf(input) })
-        .select(PERSON)
-        .single<Person>(),
+        .select(PERSON),
     );
+    return person;
   } catch (error) {
     if (!isClash(error)) throw error;
     // The clash may be with the user's own profile, claimed on another phone or before a lost reply.
@@ -54,8 +54,9 @@ export async function rememberProfile({ db }: Services, { id, handle, displayNam
 }
 
 export async function updateProfile(services: Services, id: string, columns: object): Promise<void> {
-  const request = profiles(services).update(columns).eq('id', id).select(PERSON).single<Person>();
-  await rememberProfile(services, await unwrap(request));
+  const [person] = await unwrap(profiles(services).update(columns).eq('id', id).select(PERSON));
+  if (!person) throw new UserError('account.signOut.lapsed');
+  await rememberProfile(services, person);
 }
 
 export async function editProfile(services: Services, id: string, input: ProfileInput): Promise<void> {

@@ -41,7 +41,8 @@ const gleam = (radius: number) =>
 export const plate = (radius: number, glaze: string, rim: string): Mark =>
   lifted(20, disc(radius, glaze)) +
   hoop(radius - 3, 7, rim) +
-  faint(0.4, sunken(14, disc(radius * 0.83, glaze))) +
+  at(-3, -4, 0, disc(radius * 0.84, '#1c090214')) +
+  at(3, 4, 0, disc(radius * 0.83, radial(`${glaze} .93`, `${glaze}00`))) +
   faint(
     0.3,
     scatter(260, radius - 10, () => disc(between(0.6, 1.8), rim)),
