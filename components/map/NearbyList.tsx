@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { Txt } from '@/components/ui/Txt';
 import { verdictLook } from '@/components/ui/verdictLook';
+import { useFriendPlacesNear } from '@/hooks/useFriendPlacesNear';
 import { useLive } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import type { LatLng, VerdictFilter } from '@/lib/base/types';
@@ -31,7 +32,8 @@ export function NearbyList({ fix, filter }: Props) {
   const now = useNow();
   const [openOnly, setOpenOnly] = useState(false);
   const own = useLive(readPlaceSummaries, SUMMARY_TABLES, neighbourhoodOf(fix));
-  const nearby = useMemo(() => nearbyPlaces(fix, own.data ?? [], []), [fix, own.data]);
+  const finds = useFriendPlacesNear(fix);
+  const nearby = useMemo(() => nearbyPlaces(fix, own.data ?? [], finds), [fix, own.data, finds]);
   const matching = nearby.filter(({ verdict }) => filter === 'all' || verdict === filter);
   const shown = openOnly ? matching.filter(({ summary }) => isOpenNow(summary.place, now)) : matching;
 

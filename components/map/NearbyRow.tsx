@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OpenBadge } from '@/components/places/OpenBadge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
+import { openPlace } from '@/hooks/openPlace';
 import type { NearbyPlace } from '@/lib/map/nearby';
 import { standingInWords } from '@/lib/map/wording';
 import { formatDistance } from '@/lib/places/distance';
@@ -12,13 +12,13 @@ import { space } from '@/theme';
 import { pinLook } from './pinLook';
 import { PlaceThumb } from './PlaceThumb';
 
-export const NearbyRow = memo(function NearbyRow({ summary, finds, verdict, metres }: NearbyPlace) {
+export const NearbyRow = memo(function NearbyRow({ summary, find, verdict, metres }: NearbyPlace) {
   const { place, cover } = summary;
   return (
     <Card flush>
       <Row
         title={place.name}
-        caption={standingInWords(summary, finds)}
+        caption={standingInWords(summary, find)}
         leading={<PlaceThumb cover={cover} size={52} {...pinLook({ ...summary, verdict })} />}
         trailing={
           <View style={styles.facts}>
@@ -26,7 +26,7 @@ export const NearbyRow = memo(function NearbyRow({ summary, finds, verdict, metr
             <OpenBadge place={place} />
           </View>
         }
-        onPress={() => router.push(`/place/${place.id}`)}
+        onPress={() => openPlace(place.id)}
       />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Txt } from '@/components/ui/Txt';
 import { VerdictBadge } from '@/components/ui/VerdictBadge';
 import { logMeal } from '@/hooks/composing';
+import { openPlace } from '@/hooks/openPlace';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNow } from '@/hooks/useNow';
 import { dotted } from '@/lib/base/text';
@@ -97,7 +98,7 @@ export function PlaceSheet({ summary, onClose, onHeight }: Props) {
             label={t(verdict ? 'map.sheet.logAgain' : 'map.sheet.log')}
             onPress={() => logMeal(place)}
           />
-          <Button grow label={t('map.sheet.view')} onPress={() => router.push(`/place/${place.id}`)} />
+          <Button grow label={t('map.sheet.view')} onPress={() => openPlace(place.id)} />
         </ButtonRow>
       </Animated.View>
     </GestureDetector>

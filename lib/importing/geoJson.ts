@@ -1,7 +1,7 @@
 import { validPin } from '@/lib/map/coordinates';
 import { plainText } from './markup';
 import { forEachPaced, type Pace } from './pacing';
-import { checkCount, checkDepth, damaged, type Placemark, type Reading } from './reading';
+import { checkCount, checkDepth, damaged, otherKind, type Placemark, type Reading } from './reading';
 
 type Fields = Record<string, unknown>;
 
@@ -62,15 +62,14 @@ function parse(json: string): unknown {
   }
 }
 
-/** Adds the features of a GeoJSON file, such as Takeout's saved places, to the reading. False for any other JSON. */
-export async function readGeoJson(json: string, reading: Reading, pace: Pace): Promise<boolean> {
+/** Adds the features of a GeoJSON file, such as Takeout's saved places, to the reading. */
+export async function readGeoJson(json: string, reading: Reading, pace: Pace): Promise<void> {
   const root = parse(json);
   const features = isObject(root) && (root.type === 'Feature' ? [root] : root.features);
-  if (!Array.isArray(features)) return false;
+  if (!Array.isArray(features)) throw otherKind();
   checkCount(reading.placemarks.length + features.length);
   await forEachPaced(features, pace, (feature) => {
     checkNesting(feature, 3);
     reading.placemarks.push(placemarkOf(feature));
   });
-  return true;
 }

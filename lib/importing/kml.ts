@@ -1,8 +1,7 @@
-import { UserError } from '@/lib/base/errors';
 import { validPin } from '@/lib/map/coordinates';
 import { plainText } from './markup';
 import type { Pace } from './pacing';
-import { checkCount, hasPin, type Placemark, type Reading } from './reading';
+import { checkCount, hasPin, otherKind, type Placemark, type Reading } from './reading';
 import { walkXml, type Element } from './xml';
 
 const ROOTS = ['kml', 'Document', 'Folder', 'Placemark'];
@@ -27,7 +26,7 @@ export function readKml(xml: string, reading: Reading, pace: Pace): Promise<void
 
   function open({ name, prefix }: Element, depth: number): boolean {
     if (!placemark) {
-      if (depth === 1 && !ROOTS.includes(name)) throw new UserError('importing.errors.otherKind');
+      if (depth === 1 && !ROOTS.includes(name)) throw otherKind();
       if (name === 'Placemark') {
         placemark = { name: '', address: '', note: '', position: 'noPosition' };
         placemarkDepth = depth;
@@ -60,7 +59,7 @@ export function readKml(xml: string, reading: Reading, pace: Pace): Promise<void
 
   function close({ name }: Element, depth: number, text: string | null) {
     if (!placemark) {
-      if (text?.includes('://')) reading.links++;
+      if (text) reading.links.push(text);
       if (name === 'NetworkLink') inLink = false;
     } else if (text !== null) {
       if (name === 'coordinates') placemark.position = positionOf(text);

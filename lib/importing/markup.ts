@@ -28,13 +28,13 @@ function characterOf(entity: string, hex?: string, decimal?: string, name?: stri
 /** An ampersand that starts no known entity stays as it was typed. */
 export const decodeEntities = (text: string): string => (text.includes('&') ? text.replace(ENTITY, characterOf) : text);
 
-// Only HTML's own tags are dropped, so that "<ask for Rosa>" survives.
-const tags = (names: string) => new RegExp(`</?(?:${names})(?:[\\s/][^<>]*)?>`, 'gi');
-const UNSEEN = /<(script|style|head)[\s>][^]*?(?:<\/\1\s*>|$)|<!--[^]*?(?:-->|$)/gi;
+// Only HTML's own tags are dropped, so that "<ask for Rosa>" and "<a bit pricey>" survive.
+const tags = (names: string) => new RegExp(`</?(?:${names})(?:\\s[^<>=]*=[^<>]*|\\s*/?)>`, 'gi');
+const UNSEEN = /<(script|style|head)[\s>][^]*?(?:<\/\1\s*>|$)|<!--[^]*?(?:-->|$)|<!doctype[^<>]*>/gi;
 const LINE_ENDS = tags('br|hr|p|div|h[1-6]|ul|ol|li|dl|dt|dd|table|tr|blockquote|pre|center|section|article|figure');
 const CELLS = tags('td|th');
 const INLINE = tags(
-  '!doctype|html|body|meta|link|tbody|thead|tfoot|a|b|i|u|s|em|strong|span|font|small|big|sub|sup|code|img|iframe|video|wbr',
+  'html|body|meta|link|tbody|thead|tfoot|a|b|i|u|s|em|strong|span|font|small|big|sub|sup|code|img|iframe|video|wbr',
 );
 
 /** A description, which may be HTML, as the words that it shows. */

@@ -2,6 +2,7 @@ import { UserError } from '@/lib/base/errors';
 import type { LatLng } from '@/lib/base/types';
 
 const MOST_MEGABYTES = 50;
+export const MOST_BYTES = MOST_MEGABYTES * 2 ** 20;
 const MOST_PLACEMARKS = 50_000;
 const MOST_LEVELS = 100;
 
@@ -18,8 +19,8 @@ export interface Placemark {
 /** What has been found so far, in one file or across the files of an archive. */
 export interface Reading {
   placemarks: Placemark[];
-  /** Links to maps on the web, none of which is followed. */
-  links: number;
+  /** To other files, in the archive or on the web. None is followed. */
+  links: string[];
   /** Takeout's lists in CSV, which have no positions. */
   tables: number;
   unpackedBytes: number;
@@ -29,9 +30,11 @@ export const hasPin = (placemark: Placemark): placemark is Placemark & { positio
   typeof placemark.position !== 'string';
 
 export const damaged = (cause?: unknown) => new UserError('importing.errors.damaged', {}, { cause });
+export const otherKind = () => new UserError('importing.errors.otherKind');
+export const tooLarge = () => new UserError('importing.errors.tooLarge', { most: MOST_MEGABYTES });
 
 export function checkSize(bytes: number): void {
-  if (bytes > MOST_MEGABYTES * 2 ** 20) throw new UserError('importing.errors.tooLarge', { most: MOST_MEGABYTES });
+  if (bytes > MOST_BYTES) throw tooLarge();
 }
 
 export function checkDepth(levels: number): void {
@@ -51,5 +54,5 @@ export function whyNothingToImport({ placemarks, links, tables }: Reading): User
     return new UserError('importing.errors.badPositions');
   if (placemarks.length > 0) return new UserError('importing.errors.noPins');
   if (tables > 0) return new UserError('importing.errors.table');
-  return new UserError(links > 0 ? 'importing.errors.linkOnly' : 'importing.errors.empty');
+  return new UserError(links.length > 0 ? 'importing.errors.linkOnly' : 'importing.errors.empty');
 }

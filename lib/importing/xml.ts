@@ -34,7 +34,7 @@ function indexAfterDeclaration(xml: string, from: number): number {
   if (xml.startsWith('<?', from)) return indexAfter(xml, '?>', from);
   if (xml.startsWith('<!--', from)) return indexAfter(xml, '-->', from);
   const end = indexAfter(xml, '>', from);
-  // No map writes entities of its own. They are how a small file is made to fill the memory, or to read other files.
+  // No map declares entities of its own. They are how a small file is made to fill the memory, or to read other files.
   if (xml.slice(from, end).includes('<!ENTITY')) throw damaged();
   return end;
 }

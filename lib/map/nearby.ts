@@ -1,22 +1,16 @@
 import { limits } from '@/constants/limits';
-import { groupBy } from '@/lib/base/collections';
-import type { LatLng, Person, Place, Verdict } from '@/lib/base/types';
+import type { LatLng, Place, Verdict } from '@/lib/base/types';
 import type { Reader } from '@/lib/db/database';
+import type { FriendPlace } from '@/lib/people/verdicts';
 import { metresTo } from '@/lib/places/distance';
 import { readPlaceSummaries, type PlaceScope, type PlaceSummary } from '@/lib/reviews/placeSummaries';
 import { bareSummary } from './pins';
 
-export interface FriendFind {
-  place: Place;
-  verdict: Verdict;
-  author: Person;
-}
-
 export interface NearbyPlace {
   summary: PlaceSummary;
-  /** One for each friend who has been, latest first. */
-  finds: FriendFind[];
-  /** The user's own, or else the latest of their friends'. */
+  /** The latest visit by a friend. */
+  find: FriendPlace | undefined;
+  /** The user's own, or else the friend's. */
   verdict: Verdict | null;
   metres: number;
 }
@@ -35,21 +29,18 @@ export function neighbourhoodOf({ lat, lng }: LatLng): PlaceScope {
   return { within: { centre: { lat: snap(lat), lng: snap(lng) }, metres: FURTHEST_METRES + BLOCK_METRES } };
 }
 
-const isAuthorsLatest = (find: FriendFind, index: number, finds: FriendFind[]) =>
-  finds.findIndex(({ author }) => author.id === find.author.id) === index;
-
-/** One row for each place, nearest first. `finds` come latest first. The user's own copy of a place wins over a friend's. */
-export function nearbyPlaces(fix: LatLng, own: readonly PlaceSummary[], finds: readonly FriendFind[]): NearbyPlace[] {
-  const findsAt = groupBy(finds, ({ place }) => place.id);
-  const summaries = new Map([...findsAt].map(([id, [{ place }]]) => [id, bareSummary(place)]));
+/** One row for each place, nearest first. The user's own copy of a place, with its corrections, wins over a friend's. */
+export function nearbyPlaces(fix: LatLng, own: readonly PlaceSummary[], finds: readonly FriendPlace[]): NearbyPlace[] {
+  const findAt = new Map(finds.map((find) => [find.place.id, find]));
+  const summaries = new Map(finds.map(({ place }) => [place.id, bareSummary(place)]));
   for (const summary of own) summaries.set(summary.place.id, summary);
 
   const nearby: NearbyPlace[] = [];
   for (const [id, summary] of summaries) {
     const metres = metresTo(summary.place, fix);
     if (metres === null || metres > FURTHEST_METRES || summary.place.closedPermanently) continue;
-    const here = findsAt.get(id)?.filter(isAuthorsLatest) ?? [];
-    nearby.push({ summary, finds: here, verdict: summary.verdict ?? here.at(0)?.verdict ?? null, metres });
+    const find = findAt.get(id);
+    nearby.push({ summary, find, verdict: summary.verdict ?? find?.verdict ?? null, metres });
   }
   return nearby.sort((a, b) => a.metres - b.metres);
 }

@@ -1,7 +1,7 @@
 import { dotted } from '@/lib/base/text';
 import { listingInWords } from '@/lib/lists/wording';
+import type { FriendPlace } from '@/lib/people/verdicts';
 import { t } from '@/locales';
-import type { FriendFind } from './nearby';
 import { tallyKinds, type Pin, type Standing } from './pins';
 
 const spoken = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(', ');
@@ -31,12 +31,10 @@ export const shortCount = (count: number): string =>
     : t('map.thousands', { value: count < 10_000 ? Math.floor(count / 100) / 10 : Math.floor(count / 1000) });
 
 /** Why a place matters to the user: "Your gem · Theo’s gem · In To try, from Mara". */
-export function standingInWords({ verdict, lists }: Standing, finds: readonly FriendFind[] = []): string {
-  const [find] = finds;
+export function standingInWords({ verdict, lists }: Standing, find?: FriendPlace): string {
   return dotted(
     verdict && t(`map.nearby.yours.${verdict}`),
     find && t(`map.nearby.friends.${find.verdict}`, { name: find.author.displayName }),
-    finds.length > 1 && t('map.nearby.moreFriends', { count: finds.length - 1 }),
     listingInWords(lists),
   );
 }
