@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { formatDistance } from '@/lib/places/distance';
-import { isOpenAt, openingsOn, rangesOf, stretchesOf, timeOf } from '@/lib/places/hours';
+import { isOpenAt, openingsOn, rangesOf, stretchesOf } from '@/lib/places/hours';
 import { hoursFrom, nextSlot, readTime, slotsFrom } from '@/lib/places/hoursForm';
 import { isOpenNow, openState } from '@/lib/places/openState';
 import { findZones } from '@/lib/places/timeZones';
-import { isTimeZone } from '@/lib/places/wallClock';
+import { isTimeZone, timeOf } from '@/lib/places/wallClock';
 import { weeklyHours } from '@/lib/places/weeklyHours';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];

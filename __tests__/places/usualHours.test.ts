@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { hasCorpus } from '@/dev/corpus';
 import { corpusHours, disagreement, ORDINARY_MONDAY } from '@/dev/hoursOracle';
-import { timeOf } from '@/lib/places/hours';
+import { timeOf } from '@/lib/places/wallClock';
 import { weeklyHours } from '@/lib/places/weeklyHours';
 import { usualHours } from '@/scripts/places/usualHours';
 

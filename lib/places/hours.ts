@@ -1,5 +1,5 @@
 import type { HoursRange } from '@/lib/base/types';
-import { DAY, WEEK, weekMinuteIn } from './wallClock';
+import { DAY, dayOf, timeOf, wallTimeIn, WEEK } from './wallClock';
 
 /** One unbroken opening, in minutes from Monday 00:00. It starts within the week, and may end in the next. */
 export interface Stretch {
@@ -12,7 +12,6 @@ export const MOST_RANGES = 70;
 const ZERO = '0'.charCodeAt(0);
 const twoDigits = (text: string, at: number) => (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
 const minutesOf = (time: string) => twoDigits(time, 0) * 60 + twoDigits(time, 3);
-const padded = (value: number) => String(value).padStart(2, '0');
 
 const startOf = ({ day, open }: HoursRange) => (day - 1) * DAY + minutesOf(open);
 
@@ -24,10 +23,6 @@ function lengthOf({ open, close }: HoursRange): number {
 /** Minutes forward from one point of the week to another, past Sunday night if need be. */
 export const minutesUntil = (from: number, to: number): number => (((to - from) % WEEK) + WEEK) % WEEK;
 
-export const dayOf = (weekMinute: number): number => (Math.floor(weekMinute / DAY) % 7) + 1;
-
-export const timeOf = (minute: number): string => `${padded(Math.floor(minute / 60) % 24)}:${padded(minute % 60)}`;
-
 /** Null is unknown: there are no hours, or no time zone to read them in. Day 1 is Monday. */
 export function isOpenAt(
   hours: readonly HoursRange[] | null | undefined,
@@ -35,13 +30,18 @@ export function isOpenAt(
   at: Date,
 ): boolean | null {
   if (!hours?.length) return null;
-  const now = weekMinuteIn(timezone, at);
-  if (now === null) return null;
-  const today = dayOf(now);
+  const now = wallTimeIn(timezone, at);
+  if (!now) return null;
+  const { day: today, time } = now;
   const yesterday = today === 1 ? 7 : today - 1;
-  return hours.some(
-    (range) => (range.day === today || range.day === yesterday) && minutesUntil(startOf(range), now) < lengthOf(range),
-  );
+  // A plain loop that skips other days at once: lists call this for thousands of places, and Hermes has no JIT.
+  for (let index = 0; index < hours.length; index++) {
+    const { day } = hours[index];
+    if (day !== today && day !== yesterday) continue;
+    const { open, close } = hours[index];
+    if (day === today ? time >= open && (time < close || close <= open) : close <= open && time < close) return true;
+  }
+  return false;
 }
 
 /** Joins openings that touch or overlap, Sunday's into Monday's too. A place that never closes has one, a week long. */

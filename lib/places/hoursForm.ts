@@ -3,8 +3,8 @@ import { UserError } from '@/lib/base/errors';
 import { fold } from '@/lib/base/text';
 import type { HoursRange } from '@/lib/base/types';
 import type { MessageKey } from '@/locales';
-import { MOST_RANGES, rangesOf, stretchesOf, timeOf } from './hours';
-import { DAY } from './wallClock';
+import { MOST_RANGES, rangesOf, stretchesOf } from './hours';
+import { DAY, timeOf } from './wallClock';
 import { WEEKDAYS } from './weeklyHours';
 
 /** One line of the hours form: some days, and two times as typed. */

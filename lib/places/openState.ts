@@ -1,7 +1,7 @@
 import type { PlaceFacts } from '@/lib/base/types';
 import { t } from '@/locales';
-import { dayOf, isOpenAt, minutesUntil, stretchesOf, timeOf } from './hours';
-import { DAY, WEEK, weekMinuteIn } from './wallClock';
+import { isOpenAt, minutesUntil, stretchesOf } from './hours';
+import { DAY, dayOf, timeOf, wallTimeIn, WEEK } from './wallClock';
 import { shortDayName } from './weeklyHours';
 
 export type Timetabled = Pick<PlaceFacts, 'hours' | 'timezone' | 'closedPermanently'>;
@@ -26,8 +26,8 @@ const laterClosing = (minute: number) =>
 
 export function openState({ hours, timezone, closedPermanently }: Timetabled, at: Date): OpenState {
   if (closedPermanently) return { open: false, label: t('places.state.closedPermanently') };
-  const now = weekMinuteIn(timezone, at);
-  if (!hours?.length || now === null) return { open: null, label: t('places.state.unknown') };
+  const now = wallTimeIn(timezone, at)?.weekMinute;
+  if (!hours?.length || now === undefined) return { open: null, label: t('places.state.unknown') };
 
   const stretches = stretchesOf(hours);
   const current = stretches.find(({ from, to }) => minutesUntil(from, now) < to - from);
