@@ -3,9 +3,11 @@ import { services } from '@/lib/boot/services';
 import { block, follow, removeFollower, unblock, unfollow } from '@/lib/people/follows';
 import { t } from '@/locales';
 import { confirm, snack } from '@/stores/promptStore';
+import { offerPushes } from './offerPushes';
 
 export async function followPerson(person: Person): Promise<void> {
   await follow(services(), person);
+  void offerPushes();
 }
 
 export async function unfollowPerson(person: Person): Promise<void> {

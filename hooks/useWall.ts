@@ -3,7 +3,7 @@ import { services } from '@/lib/boot/services';
 import type { Reader } from '@/lib/db/database';
 import type { FriendMeal } from '@/lib/people/friendMeals';
 import { fetchWallPage, readWall, type WallMark, type WallQuery } from '@/lib/people/wall';
-import { useFetchedMeals } from './useFetchedMeals';
+import { useFromFriends } from './useFromFriends';
 import { useLive } from './useLive';
 
 export interface Wall {
@@ -32,7 +32,7 @@ async function readShown(db: Reader, query: WallQuery, reached: { next: WallMark
 }
 
 export function useWall(query: WallQuery): Wall {
-  const top = useFetchedMeals(fetchWallPage, query);
+  const top = useFromFriends(fetchWallPage, query);
   const [paged, setPaged] = useState<Depth>();
   const loading = useRef(false);
 

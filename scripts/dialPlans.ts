@@ -1,7 +1,8 @@
 // Writes the country table that lib/people/phone.ts reads, and the countries' names. Run it after updating
 // libphonenumber-js: npx tsx scripts/dialPlans.ts
 import { writeFileSync } from 'node:fs';
-import { getCountries, getCountryCallingCode, Metadata, type CountryCode, type NumberingPlan } from 'libphonenumber-js';
+import { getCountryCallingCode, Metadata, type CountryCode, type NumberingPlan } from 'libphonenumber-js';
+import libraryData from 'libphonenumber-js/min/metadata';
 import { format, resolveConfig } from 'prettier';
 import type { DialPlan } from '@/lib/people/dialPlans';
 
@@ -26,8 +27,11 @@ function planOf(country: CountryCode): DialPlan {
   };
 }
 
+// The main country of a shared calling code comes first, and the app relies on that.
+const countries = Object.values(libraryData.country_calling_codes).flat();
+
 async function write(filepath: string, valueOf: (country: CountryCode) => unknown) {
-  const table = Object.fromEntries(getCountries().map((country) => [country, valueOf(country)]));
+  const table = Object.fromEntries(countries.map((country) => [country, valueOf(country)]));
   writeFileSync(filepath, await format(JSON.stringify(table), { ...(await resolveConfig(filepath)), filepath }));
 }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { recommend } from '@/components/inbox/recommend';
 import { savePlaceToList } from '@/components/lists/pickList';
 import { Missing } from '@/components/shell/Missing';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LoadedPage } from '@/components/ui/LoadedPage';
 import { Page } from '@/components/ui/Page';
 import { ReviewBody } from '@/components/wall/ReviewBody';
-import { useFetchedMeals } from '@/hooks/useFetchedMeals';
+import { useFromFriends } from '@/hooks/useFromFriends';
 import { useLive } from '@/hooks/useLive';
 import { services } from '@/lib/boot/services';
 import { placeOf, readFriendMeal, refreshFriendMeal } from '@/lib/people/friendMeals';
@@ -24,7 +25,7 @@ interface Props {
 export function FriendReview({ id }: Props) {
   const { t } = useTranslation();
   const kept = useLive(readFriendMeal, ['friendMeals'], id);
-  const { data: readable, error, reload } = useFetchedMeals(refreshFriendMeal, id);
+  const { data: readable, error, reload } = useFromFriends(refreshFriendMeal, id);
   const title = t('journal.review.title');
   if (readable === false) return <Missing title={t('people.review.goneTitle')} body={t('people.review.goneBody')} />;
 
@@ -51,6 +52,13 @@ export function FriendReview({ id }: Props) {
                 icon="bookmark"
                 label={t('lists.addToList')}
                 onPress={() => savePlaceToList(placeOf(meal))}
+              />
+              <Button
+                grow
+                kind="gold"
+                icon="paper-plane"
+                label={t('journal.review.recommend')}
+                onPress={() => recommend({ places: [placeOf(meal)] })}
               />
             </ButtonRow>
           }

@@ -12,9 +12,11 @@ import { Strip } from '@/components/ui/Strip';
 import { Txt } from '@/components/ui/Txt';
 import { verdictLook } from '@/components/ui/verdictLook';
 import { MealCard } from '@/components/wall/MealCard';
+import { useLive } from '@/hooks/useLive';
 import { useReactionCounts } from '@/hooks/useReactionCounts';
 import { useWall, type Wall } from '@/hooks/useWall';
 import { isUnreachable } from '@/lib/base/errors';
+import { readRecommendedToMe } from '@/lib/inbox/tips';
 import type { FriendMeal } from '@/lib/people/friendMeals';
 import type { WallQuery } from '@/lib/people/wall';
 import { space } from '@/theme';
@@ -24,6 +26,8 @@ import { StaleStrip } from './StaleStrip';
 interface Props {
   query: WallQuery;
   header?: ReactNode;
+  /** Refreshes the header, when the list is pulled. */
+  onRefresh?(): Promise<unknown>;
 }
 
 function EmptyWall({ wall, query: { verdict = 'all', authorId } }: { wall: Wall; query: WallQuery }) {
@@ -57,20 +61,30 @@ function WallEnd({ wall: { beyond, moreError, loadMore } }: { wall: Wall }) {
 }
 
 /** Friends' meals as cards, a page at a time. */
-export function WallList({ query, header }: Props) {
+export function WallList({ query, header, onRefresh }: Props) {
   const { t } = useTranslation();
   const list = useRef<FlatList<FriendMeal>>(null);
   const wall = useWall(query);
   const reactions = useReactionCounts();
+  const recommended = useLive(readRecommendedToMe, ['inboxItems', 'listEntries']).data;
   const hasMeals = Boolean(wall.meals?.length);
   const stale = hasMeals && Boolean(wall.error);
   useScrollToTop(list);
 
   const renderMeal = useCallback(
     ({ item }: ListRenderItemInfo<FriendMeal>) => (
-      <MealCard meal={item} author={item.author} reactions={reactions[item.id]} />
+      <MealCard
+        meal={item}
+        author={item.author}
+        reactions={reactions[item.id]}
+        mark={
+          recommended?.some(({ placeId, senderId }) => placeId === item.place.id && senderId === item.author.id) && (
+            <Badge color="highlight" icon="paper-plane" label={t('people.wall.recommended')} />
+          )
+        }
+      />
     ),
-    [reactions],
+    [reactions, recommended, t],
   );
 
   return (
@@ -80,7 +94,7 @@ export function WallList({ query, header }: Props) {
       renderItem={renderMeal}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
-      onRefresh={wall.refresh}
+      onRefresh={() => Promise.all([wall.refresh(), onRefresh?.()])}
       onEndReached={() => wall.moreError || wall.loadMore()}
       ListHeaderComponent={
         header || stale ? (

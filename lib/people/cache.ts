@@ -3,6 +3,7 @@ import { every, type Condition } from '@/lib/db/conditions';
 import type { Reader, Transaction } from '@/lib/db/database';
 import { ANY_OF, anyOf } from '@/lib/db/driver';
 import { readWhere } from '@/lib/db/table';
+import { forgetFriendPictures } from '@/lib/photos/friendPictures';
 import type { Services } from '@/lib/services';
 import { friendMealsTable, type SharedReview } from './tables';
 
@@ -33,11 +34,10 @@ export async function dropMeals(tx: Transaction, which: Condition): Promise<Shar
 }
 
 /** Removes the cached files of these photos, and of everyone who is not followed. */
-export async function dropPictures({ db, files }: Services, photos: readonly PhotoRef[] = []): Promise<void> {
-  const owners = new Set(await readFollowedIds(db));
+export async function dropPictures(services: Services, photos: readonly PhotoRef[] = []): Promise<void> {
+  const owners = new Set(await readFollowedIds(services.db));
   const withdrawn = new Set(photos.map(({ pictureId }) => pictureId));
-  const paths = await files.list('friends');
-  await files.remove(paths.filter((path) => !owners.has(path.split('/')[1]) || withdrawn.has(path.split(/[/.]/)[2])));
+  await forgetFriendPictures(services, (ownerId, pictureId) => !owners.has(ownerId) || withdrawn.has(pictureId));
 }
 
 /** Leaves nothing of other people on the phone. */

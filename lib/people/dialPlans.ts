@@ -22,5 +22,5 @@ export const COUNTRIES = Object.keys(table) as Country[];
 
 export const isCountry = (code: unknown): code is Country => typeof code === 'string' && Object.hasOwn(table, code);
 
-/** Several countries can share a calling code. */
+/** Several countries can share a calling code. The main one is first. */
 export const plansByCode = groupBy(Object.values(dialPlans), ({ code }) => code);

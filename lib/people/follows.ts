@@ -1,3 +1,4 @@
+import { fold } from '@/lib/base/text';
 import type { Person } from '@/lib/base/types';
 import { condition } from '@/lib/db/conditions';
 import type { Reader, Transaction } from '@/lib/db/database';
@@ -11,13 +12,17 @@ import { friendsTable, type Friend } from './tables';
 
 type Ties = Omit<Friend, keyof Person>;
 
+const CIRCLES = { followers: 'followsMe', following: 'following', blocked: 'blocked' } as const;
+export type Circle = keyof typeof CIRCLES;
+
 const NO_TIES: Ties = { following: false, followsMe: false, blocked: false };
 
 /** Everyone with a follow in either direction, by name. */
 export const readFriends = (db: Reader): Promise<Friend[]> =>
   readWhere(db, friendsTable, 'following OR followsMe ORDER BY folded');
 
-export const readBlocked = (db: Reader): Promise<Friend[]> => readWhere(db, friendsTable, 'blocked ORDER BY folded');
+export const readCircle = (db: Reader, circle: Circle, typed = ''): Promise<Friend[]> =>
+  readWhere(db, friendsTable, `${CIRCLES[circle]} AND instr(folded, ?) ORDER BY folded`, [fold(typed)]);
 
 export const readFriend = (db: Reader, id: string): Promise<Friend | null> => readById(db, friendsTable, id);
 

@@ -17,7 +17,7 @@ const ZEROS = [
 ];
 
 // Digits and the punctuation between them. It ends at a letter, a comma, # or ;, which is where an extension starts.
-const WRITTEN_NUMBER = /[+\d][-+\d\s()[\]./_'·ー−\u00ad\u061c\u200b-\u2015\u202a-\u202e\u2060-\u2069]*/;
+const WRITTEN_NUMBER = /[+\d][-+\d\s()[\]./_'~·ー−\u00ad\u061c\u200b-\u2015\u202a-\u202e\u2060-\u2069]*/;
 const HIDE_CALLER = /^\s*(?:[#*]31#|\*67|\*82)/;
 const COMMON_EXITS = '00|011';
 const OLD_MEXICAN_PREFIX = /^(?:0?1|04[45])(?=\d{10}$)/;
@@ -70,11 +70,8 @@ function readNational(digits: string, { code, trunk, rewrite, lengths }: DialPla
 }
 
 function readInternational(digits: string): Reading | null {
-  const plans = [1, 2, 3].map((length) => plansByCode.get(digits.slice(0, length))).find(Boolean);
-  if (!plans) return null;
-  // Islands that share a code rewrite their short local numbers, which only works when dialled there.
-  const plan = plans.find(({ rewrite }) => !rewrite) ?? plans[0];
-  return readNational(digits.slice(plan.code.length), plan);
+  const plan = [1, 2, 3].map((length) => plansByCode.get(digits.slice(0, length))).find(Boolean)?.[0];
+  return plan ? readNational(digits.slice(plan.code.length), plan) : null;
 }
 
 const readAfterExit = (digits: string, exit: string): Reading | null =>
@@ -84,7 +81,7 @@ function readWithoutPlus(digits: string, home: DialPlan | null): Reading | null 
   const asDialled = home && likeliest([readAfterExit(digits, home.exit), readNational(digits, home)]);
   if (asDialled?.inUse) return asDialled;
   // Saved abroad, or copied from an app that leaves the plus out. That is a guess, so the number must be in use.
-  const plusLeftOut = home && digits.startsWith(home.code) ? true : !asDialled && digits.length > 10;
+  const plusLeftOut = (home && digits.startsWith(home.code)) || (!asDialled && digits.length > 10);
   const guess = readAfterExit(digits, COMMON_EXITS) ?? (plusLeftOut ? readInternational(digits) : null);
   return guess?.inUse ? guess : asDialled;
 }

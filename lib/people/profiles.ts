@@ -1,5 +1,5 @@
 import { isId } from '@/lib/base/ids';
-import { fold } from '@/lib/base/text';
+import { fold, tidy } from '@/lib/base/text';
 import type { Person } from '@/lib/base/types';
 import { needRemote, rpc } from '@/lib/remote/calls';
 import type { Services } from '@/lib/services';
@@ -24,11 +24,11 @@ export interface Profile extends Friend {
 export const SHORTEST_SEARCH = 2;
 
 /** "@Mara " as the start of a handle. */
-export const handleSought = (typed: string): string => fold(typed).replace(/^@ ?/, '').replace(/ /g, '_');
+export const handleSought = (typed: string): string => fold(tidy(typed)).replace(/^@ ?/, '').replace(/ /g, '_');
 
 /** People whose handle begins with what was typed, an exact match first. */
-export const findPeople = (services: Services, typed: string): Promise<Person[]> =>
-  rpc(needRemote(services), 'find_people', { prefix: handleSought(typed) });
+export const findPeople = (services: Services, typed: string, signal?: AbortSignal): Promise<Person[]> =>
+  rpc(needRemote(services), 'find_people', { prefix: handleSought(typed) }, signal);
 
 /** Null if they have left or have blocked the user, and then nothing of them stays on the phone. */
 export async function fetchProfile(services: Services, id: string): Promise<Profile | null> {

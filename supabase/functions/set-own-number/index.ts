@@ -1,7 +1,7 @@
 import { callerOf, serviceRpc } from '../_shared/clients.ts';
 import { Refusal, serveJson } from '../_shared/http.ts';
 
-const E164 = /^\+[1-9]\d{5,16}$/;
+const E164 = /^\+[1-9]\d{5,18}$/;
 
 async function sha256(text: string): Promise<string> {
   const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));

@@ -6,8 +6,8 @@ import { useFetched, type Fetched } from './useFetched';
 import { useIsInFront } from './useForeground';
 import { useLive } from './useLive';
 
-/** useFetched for friends' meals: it also asks again when who is followed changes, and when the screen returns. */
-export function useFetchedMeals<T, Question>(
+/** useFetched for what friends share: it also asks again after a follow or unfollow, and when the screen returns. */
+export function useFromFriends<T, Question>(
   ask: (services: Services, question: Question) => Promise<T>,
   question: Question,
 ): Fetched<T> & { followed: string[] | undefined } {
