@@ -21,7 +21,11 @@ interface Props extends Omit<RowProps, 'title'> {
 export function PlaceRow({ place, verdict, detailed, caption = place.category ?? place.address, ...row }: Props) {
   const { open, label } = openState(place, useNow());
   const inWords = Boolean(detailed || verdict || row.trailing || place.closedPermanently);
-  const badge = verdict ? <VerdictBadge inRow verdict={verdict} /> : !inWords && <OpenBadge place={place} />;
+  const badge = verdict ? (
+    <VerdictBadge inRow verdict={verdict} compact={row.action ? verdict === 'disappointment' : undefined} />
+  ) : (
+    !inWords && <OpenBadge place={place} />
+  );
   return (
     <Row
       title={place.name}

@@ -3,8 +3,7 @@ import type { List, PhotoRef, Place } from '@/lib/base/types';
 import type { Reader } from '@/lib/db/database';
 import type { SqlRow } from '@/lib/db/driver';
 import { placesTable } from '@/lib/db/tables';
-import { COVER_COLUMNS, JOIN_COVER } from '@/lib/reviews/covers';
-import { ofLatestVisit } from '@/lib/reviews/placeSummaries';
+import { COVER_COLUMNS, JOIN_PLACE_COVER } from '@/lib/reviews/covers';
 
 const COVERS_SHOWN = 3;
 const ENTRIES_OF_LIST = 'FROM listEntries WHERE listId = l.id AND removedAt IS NULL';
@@ -28,7 +27,7 @@ export async function readListTiles(db: Reader): Promise<{ tiles: ListTile[]; pl
     db.all<PhotoRef & { listId: string }>(
       `SELECT listId, pictureId, remoteKey FROM (
          SELECT e.listId, ${COVER_COLUMNS}, row_number() OVER (PARTITION BY e.listId ORDER BY r.visitedOn DESC, r.id) AS rank
-         ${LISTED_PLACES} JOIN reviews r ON r.id = ${ofLatestVisit('id')} ${JOIN_COVER} WHERE cover.id IS NOT NULL
+         ${LISTED_PLACES} ${JOIN_PLACE_COVER} WHERE cover.id IS NOT NULL
        ) WHERE rank <= ${COVERS_SHOWN}`,
     ),
     db.all<SqlRow>(`SELECT p.*, e.listId ${LISTED_PLACES} WHERE p.hours IS NOT NULL`),

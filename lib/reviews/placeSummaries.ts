@@ -4,11 +4,11 @@ import type { Reader } from '@/lib/db/database';
 import { ANY_OF, anyOf, type SqlRow } from '@/lib/db/driver';
 import { placesTable } from '@/lib/db/tables';
 import { METRES_A_DEGREE } from '@/lib/places/distance';
-import { COVER_COLUMNS, coverFrom, JOIN_COVER, type CoverColumns } from './covers';
+import { COVER_COLUMNS, coverFrom, JOIN_PLACE_COVER, type CoverColumns } from './covers';
 
 export type Listing = Pick<List, 'id' | 'name' | 'icon'> & Pick<ListEntry, 'tips' | 'note'>;
 
-/** A place with what the journal knows of it. Verdict, dish and cover are the latest visit's. */
+/** A place with what the journal knows of it. Verdict and dish are the latest visit's. */
 export interface PlaceSummary {
   place: Place;
   verdict: Verdict | null;
@@ -54,15 +54,18 @@ type SummaryRow = SqlRow &
 /** Every reviewed or listed place in the scope. Places asked for by id come back even if they are neither. */
 export async function readPlaceSummaries(db: Reader, { ids, within }: PlaceScope = {}): Promise<PlaceSummary[]> {
   const scope = every(
-    ids ? condition(`p.id IN ${ANY_OF}`, anyOf(ids)) : condition(`(r.id IS NOT NULL OR EXISTS (SELECT 1 ${LISTINGS}))`),
+    ids
+      ? condition(`p.id IN ${ANY_OF}`, anyOf(ids))
+      : condition(`(latest.id IS NOT NULL OR EXISTS (SELECT 1 ${LISTINGS}))`),
     within && inBox(within),
   );
   const rows = await db.all<SummaryRow>(
-    `SELECT p.*, r.verdict, coalesce(r.dish, '') AS dish, r.visitedOn, ${COVER_COLUMNS}, (SELECT count(*) ${VISITS}) AS visits,
+    `SELECT p.*, latest.verdict, coalesce(latest.dish, '') AS dish, latest.visitedOn, ${COVER_COLUMNS},
+       (SELECT count(*) ${VISITS}) AS visits,
        (SELECT json_group_array(
           json_object('id', l.id, 'name', l.name, 'icon', l.icon, 'note', e.note, 'tips', json(e.tips)) ORDER BY l.position, l.id
         ) ${LISTINGS}) AS lists
-     FROM places p LEFT JOIN reviews r ON r.id = ${ofLatestVisit('id')} ${JOIN_COVER}
+     FROM places p LEFT JOIN reviews latest ON latest.id = ${ofLatestVisit('id')} ${JOIN_PLACE_COVER}
      WHERE ${scope.sql}`,
     scope.params,
   );
