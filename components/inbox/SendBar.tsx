@@ -41,6 +41,7 @@ export function SendBar({ chosen, placeholder, onSend }: Props) {
     <View style={styles.bar}>
       <Field
         multiline
+        compact
         label={t('inbox.send.message')}
         placeholder={placeholder}
         most={limits.message}
