@@ -5,7 +5,8 @@ export interface Sent {
   body: RequestInit['body'];
 }
 
-export type Meddler = (pass: () => Promise<Response>, request: Sent) => Promise<Response>;
+/** `pass` sends the request on, as it is or with another body. */
+export type Meddler = (pass: (body?: Sent['body']) => Promise<Response>, request: Sent) => Promise<Response>;
 
 export const unreachable = (): Promise<Response> => Promise.reject(new TypeError('Network request failed'));
 
@@ -27,7 +28,7 @@ export function createNetwork() {
 
   const send: typeof fetch = (address, init) => {
     const request = { method: init?.method ?? 'GET', path: new URL(String(address)).pathname, body: init?.body };
-    const pass = () => fetch(address, init);
+    const pass = (body = init?.body) => fetch(address, { ...init, body });
     sent.push(request);
     const rule = rules.find(({ path, times }) => times > 0 && request.path.includes(path));
     if (!rule) return pass();
