@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { pointPushesAtFake } from './fakePushSettings';
 
 export interface LocalSupabase {
   url: string;
@@ -47,6 +48,8 @@ async function isRunning(): Promise<boolean> {
 }
 
 export async function startLocalSupabase(): Promise<LocalSupabase> {
-  if (!(await isRunning())) execFileSync('supabase', ['start'], { stdio: ['ignore', 'ignore', 'inherit'] });
+  const run = (command: string) => execFileSync('supabase', [command], { stdio: ['ignore', 'ignore', 'inherit'] });
+  if (!(await isRunning())) run('start');
+  if (pointPushesAtFake(localSupabase())) ['stop', 'start'].forEach(run);
   return localSupabase();
 }

@@ -1,12 +1,16 @@
 import { clearAvatars } from '@/lib/account/avatars';
 import { readCurrentAccount } from '@/lib/account/records';
 import type { Transaction } from '@/lib/db/database';
+import { clearInboxCache } from '@/lib/inbox/cache';
+import { clearPeopleCache } from '@/lib/people/cache';
 import type { Services } from '@/lib/services';
 import { forgetSyncState, resetSync, withSyncPaused } from '@/lib/sync/control';
 
 /** What the server showed one account must not be there for the next, or for nobody. */
 async function clearCaches(services: Services): Promise<void> {
   await resetSync(services);
+  await clearPeopleCache(services);
+  await clearInboxCache(services);
   await clearAvatars(services);
 }
 
@@ -15,6 +19,8 @@ export const changeAccount = (services: Services, change: (tx: Transaction) => P
   withSyncPaused(services, async () => {
     const { db, identity } = services;
     const before = identity.accountId;
+    // The app may have been killed between the last sign-out and its clearing.
+    if (!before) await clearCaches(services);
     try {
       await db.write(async (tx) => {
         // Nothing made during the change, such as a fresh starter list, belongs to whoever is leaving.

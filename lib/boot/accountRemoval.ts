@@ -6,9 +6,10 @@ import { closeAccount, fetchStanding } from '@/lib/account/standing';
 import { throwIfCancelled, UserError } from '@/lib/base/errors';
 import type { TableName } from '@/lib/db/migrations';
 import { readById } from '@/lib/db/table';
+import { dropUnsent } from '@/lib/inbox/unsent';
 import { ensureStarterList } from '@/lib/lists/lists';
 import { changePictureFiles } from '@/lib/photos/cleanUp';
-import { ARRIVALS_FOLDER, PICTURES_FOLDER } from '@/lib/photos/pictures';
+import { PICTURES_FOLDER } from '@/lib/photos/pictures';
 import type { Services } from '@/lib/services';
 import { withSyncPaused } from '@/lib/sync/control';
 import { downloadAllPictures } from '@/lib/sync/downloads';
@@ -31,7 +32,7 @@ export async function erasePhone(services: Services): Promise<void> {
       }
       await ensureStarterList(tx);
     });
-    for (const folder of [PICTURES_FOLDER, ARRIVALS_FOLDER]) await files.remove(await files.list(folder));
+    await files.remove(await files.list(PICTURES_FOLDER));
   });
   // Deleted text stays in the file's free pages until it is rebuilt.
   await db.all('VACUUM');
@@ -46,6 +47,7 @@ export async function forgetDeletedAccount(services: Services, id: string): Prom
       await showJournalOf(tx, id);
       await releaseJournal(tx, services.files, id);
     }
+    await dropUnsent(tx, id);
     await tx.run('DELETE FROM accounts WHERE id = ?', [id]);
     tx.touch('accounts');
   });
