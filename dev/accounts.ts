@@ -3,6 +3,7 @@ import { signInWithPassword, signUp } from '@/lib/account/login';
 import type { ProfileInput } from '@/lib/account/profile';
 import type { Person } from '@/lib/base/types';
 import { completeProfile, enterAccount } from '@/lib/boot/accountEntry';
+import { ensureStarterList } from '@/lib/lists/lists';
 import { createRemote, type Remote } from '@/lib/remote/client';
 import type { Services } from '@/lib/services';
 import { localSupabase } from './localSupabase';
@@ -27,7 +28,9 @@ export interface AccountDevice extends Login {
 export async function signedOutDevice({ fetch, ...parts }: DeviceParts = {}): Promise<{ services: ConnectedServices }> {
   const { url, anonKey } = localSupabase();
   const remote = parts.remote ?? createRemote({ url, key: anonKey, storage: memoryKeyValue(), fetch });
-  return { services: { ...(await openNodeServices(parts)), remote } };
+  const services = { ...(await openNodeServices(parts)), remote };
+  await services.db.write(ensureStarterList);
+  return { services };
 }
 
 /** A login and a handle that nobody has yet. */

@@ -17,8 +17,8 @@ export async function submitSignIn(page: Page, { email, password }: Login): Prom
 
 /** Signs in from any screen that has the bottom bar, and ends on Home. */
 export async function signIn(page: Page, account: Login): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Profile', exact: true }).click();
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
   await submitSignIn(page, account);
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('button', { name: 'Home', exact: true }).click();
 }

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { pointPushesAtFake } from './fakePushSettings';
 
 export interface LocalSupabase {
@@ -52,4 +53,10 @@ export async function startLocalSupabase(): Promise<LocalSupabase> {
   if (!(await isRunning())) run('start');
   if (pointPushesAtFake(localSupabase())) ['stop', 'start'].forEach(run);
   return localSupabase();
+}
+
+/** The text of the log that `supabase status` names. The Docker-based CLI names none. */
+export function serverLog(): string {
+  const path = /^Log\b.*: (.+)$/m.exec(execFileSync('supabase', ['status'], { encoding: 'utf8', stdio: 'pipe' }))?.[1];
+  return path ? readFileSync(path, 'utf8') : '';
 }

@@ -1,7 +1,5 @@
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { localSupabase } from './localSupabase';
+import { localSupabase, serverLog } from './localSupabase';
 
 /** Oldest first. The Docker-based CLI catches mail in Mailpit; without that it goes to the log that `status` names. */
 async function mailTo(email: string): Promise<string[]> {
@@ -11,9 +9,7 @@ async function mailTo(email: string): Promise<string[]> {
     const { messages }: { messages: { Snippet: string }[] } = await reply.json();
     return messages.map((message) => message.Snippet).reverse();
   }
-  const log = /^Log\b.*: (.+)$/m.exec(execFileSync('supabase', ['status'], { encoding: 'utf8' }))?.[1];
-  if (!log) throw new Error('`supabase status` names neither Mailpit nor a log with sent mail.');
-  return readFileSync(log, 'utf8').split(`To: ${email}\n`).slice(1);
+  return serverLog().split(`To: ${email}\n`).slice(1);
 }
 
 /** Runs `send`, and returns the code in the e-mail that it caused. */

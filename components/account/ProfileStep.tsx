@@ -1,12 +1,15 @@
 import { encode } from 'base64-arraybuffer';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OwnNumberField } from '@/components/people/OwnNumberField';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { askToShare } from '@/hooks/accountPrompts';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useOwnNumber } from '@/hooks/useOwnNumber';
 import { useProfileForm } from '@/hooks/useProfileForm';
+import { allValid } from '@/hooks/useRuledField';
 import { withRetry } from '@/hooks/withRetry';
 import { setAvatar } from '@/lib/account/avatars';
 import type { Person } from '@/lib/base/types';
@@ -25,15 +28,17 @@ interface Props {
 export function ProfileStep({ onDone }: Props) {
   const { t } = useTranslation();
   const form = useProfileForm();
+  const number = useOwnNumber();
   const [jpeg, setJpeg] = useState<Uint8Array | null>(null);
   const previewUri = useMemo(() => jpeg && `data:image/jpeg;base64,${encode(new Uint8Array(jpeg).buffer)}`, [jpeg]);
-  const release = useLeaveGuard(form.changed);
+  const release = useLeaveGuard(form.changed || number.props.value !== '');
 
   const [finish, finishing] = useAction(async () => {
-    if (!form.check()) return;
+    if (!allValid(form, number)) return;
     const person = await withRetry(() => completeProfile(services(), form.input, askToShare));
     try {
       if (jpeg) await withRetry(() => setAvatar(services(), person.id, jpeg));
+      await withRetry(number.save);
     } catch (error) {
       await showError(error, t('account.profile.extrasFailed'));
     }
@@ -50,6 +55,7 @@ export function ProfileStep({ onDone }: Props) {
       <StepHeading title={t('account.profile.title')} body={t('account.profile.body')} />
       <AvatarPicker person={{ id: '', avatarKey: null, ...form.input }} previewUri={previewUri} onChange={setJpeg} />
       <ProfileFields form={form} />
+      <OwnNumberField {...number.props} />
       <Button
         kind="plain"
         label={t('account.profile.otherAccount')}

@@ -1,6 +1,6 @@
-import { FunctionsFetchError, FunctionsHttpError } from '@supabase/supabase-js';
+import { FunctionsHttpError } from '@supabase/supabase-js';
 import { throwIfCancelled, UserError } from '@/lib/base/errors';
-import { CALL_LIMIT_MS, type Remote } from './client';
+import { CALL_LIMIT_MS, TIMED_OUT, UNREACHABLE, type Remote } from './client';
 
 /** The server answered, and said no. */
 export class Refusal extends Error {
@@ -40,14 +40,13 @@ interface Reply {
 
 type DataOf<R extends Reply> = (R & { error: null })['data'];
 
-async function failureOf(error: SdkError, status = error.status): Promise<Error> {
-  if (error instanceof FunctionsHttpError) {
-    const response: Response = error.context;
-    const body: { code?: unknown } | null = await response.json().catch(() => null);
-    return new Refusal(response.status, String(body?.code ?? response.status), error.message);
-  }
-  if (error instanceof FunctionsFetchError || !status) return new UserError('errors.offline', {}, { cause: error });
-  return new Refusal(status, error.code ?? error.statusCode ?? String(status), error.message);
+async function failureOf(error: SdkError, replyStatus?: number): Promise<Error> {
+  const functionReply: Response | undefined = error instanceof FunctionsHttpError ? error.context : undefined;
+  const status = functionReply?.status ?? replyStatus ?? error.status;
+  if (status === TIMED_OUT) return new UserError('errors.tooSlow');
+  if (!status || status === UNREACHABLE) return new UserError('errors.offline', {}, { cause: error });
+  const body: { code?: unknown } | undefined = await functionReply?.json().catch(() => undefined);
+  return new Refusal(status, String(body?.code ?? error.code ?? error.statusCode ?? status), error.message);
 }
 
 /**

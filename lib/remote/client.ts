@@ -30,8 +30,11 @@ export type Remote = SupabaseClient & {
 // The app uses no Realtime, but the SDK will not start on a runtime without WebSocket unless it is given a class.
 const NoSocket = class {} as unknown as WebSocketLikeConstructor;
 
-// Under any other name the SDK tries a read three more times, and the user waits seven seconds to hear "offline".
-const unanswered = (cause?: unknown) => Object.assign(new Error('No answer', { cause }), { name: 'AbortError' });
+// A request that fails is given the gateway's status for the same thing. If it threw, the SDK would log an error and
+// try reads three more times, and the user would wait seven seconds to hear that they are offline.
+export const UNREACHABLE = 523;
+export const TIMED_OUT = 524;
+const noAnswer = (status: number) => new Response('{}', { status });
 
 export function createRemote({ url, key, storage, fetch: send = (...args) => fetch(...args) }: RemoteOptions): Remote {
   const reachable = createSignal<boolean>();
@@ -47,9 +50,9 @@ export function createRemote({ url, key, storage, fetch: send = (...args) => fet
       const response = await send(address, { ...init, signal: request.signal });
       reachable.emit(true);
       return response;
-    } catch (error) {
+    } catch {
       if (!init?.signal?.aborted) reachable.emit(false);
-      throw unanswered(error);
+      return noAnswer(request.signal.aborted ? TIMED_OUT : UNREACHABLE);
     } finally {
       clearTimeout(timer);
       init?.signal?.removeEventListener('abort', stop);
@@ -62,7 +65,7 @@ export function createRemote({ url, key, storage, fetch: send = (...args) => fet
     const asVisitor = new Headers(init?.headers).get('Authorization') === `Bearer ${key}`;
     if (asVisitor && !String(address).includes('/auth/v1/') && (await hasLogin())) {
       reachable.emit(false);
-      throw unanswered();
+      return noAnswer(UNREACHABLE);
     }
     return limitedFetch(address, init);
   };
