@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { openList } from '@/components/lists/openList';
+import { savePlaceToList } from '@/components/lists/pickList';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -10,7 +11,7 @@ import { verdictLook } from '@/components/ui/verdictLook';
 import { useAction } from '@/hooks/useAction';
 import type { PlaceCard } from '@/lib/inbox/sections';
 import { space, type Accent } from '@/theme';
-import { addCard, dismissCard } from './cardActions';
+import { dismissCard } from './cardActions';
 
 interface Props {
   card: PlaceCard;
@@ -30,7 +31,7 @@ function Fact({ icon, color, text }: { icon: IconName; color: Accent; text: stri
 /** What the user's own journal says of the place, and what they can do with the card. */
 export function CardFooter({ card }: Props) {
   const { t } = useTranslation();
-  const [add] = useAction(() => addCard(card));
+  const [add] = useAction(() => savePlaceToList(card.place));
   const [dismiss] = useAction(() => dismissCard(card));
   const { verdict = null, lists = [] } = card.known ?? {};
   const added = card.recommendations.every(({ state }) => state === 'added');

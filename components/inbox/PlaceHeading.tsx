@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PhotoImage } from '@/components/photos/PhotoImage';
 import { placeIcon } from '@/components/places/placeIcon';
-import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { VerdictBadge } from '@/components/ui/VerdictBadge';
+import { Thumbnail } from '@/components/wall/Thumbnail';
 import type { PhotoRef, Verdict } from '@/lib/base/types';
-import { radius, space, tint, useTheme } from '@/theme';
+import { space } from '@/theme';
 
 interface Props {
   /** The line above the name, such as "Mara recommends". */
@@ -23,17 +22,9 @@ interface Props {
 
 /** The top of a recommendation, the same for whoever sends it and whoever gets it. */
 export function PlaceHeading({ lead, name, category, cover, verdict, details, compact, mark }: Props) {
-  const { colors } = useTheme();
-  const square = compact ? styles.smallSquare : styles.square;
   return (
     <View style={styles.heading}>
-      {cover ? (
-        <PhotoImage photo={cover} size="small" style={square} />
-      ) : (
-        <View style={[square, styles.centre, tint(colors.highlight)]}>
-          <Icon name={placeIcon(category)} size={compact ? 24 : 30} color="highlight" />
-        </View>
-      )}
+      <Thumbnail photo={cover} icon={placeIcon(category)} color="highlight" size={compact ? 64 : 76} />
       <View style={styles.words}>
         <View style={styles.lead}>
           <Txt variant="caption" numberOfLines={2} style={styles.fill}>
@@ -59,9 +50,6 @@ export function PlaceHeading({ lead, name, category, cover, verdict, details, co
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: space.wide },
-  square: { width: 76, height: 76, borderRadius: radius.field },
-  smallSquare: { width: 64, height: 64, borderRadius: 10 },
-  centre: { alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1, justifyContent: 'center', gap: 1 },
   lead: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   details: {

@@ -7,6 +7,7 @@ import { services } from '@/lib/boot/services';
 import { dismissSuggestion } from '@/lib/people/suggestions';
 import type { Suggestion } from '@/lib/people/tables';
 import { snack } from '@/stores/promptStore';
+import { Face } from './Face';
 
 interface Props {
   suggestion: Suggestion;
@@ -20,7 +21,7 @@ export function SuggestedFriend({ suggestion }: Props) {
     snack(t('inbox.dismissed', { name }), () => dismissSuggestion(services(), suggestion.id, false));
   });
   return (
-    <SuggestionRow match={suggestion}>
+    <SuggestionRow match={suggestion} leading={<Face person={suggestion} unread={!suggestion.read} />}>
       <IconButton
         bare
         icon="close"

@@ -1,9 +1,7 @@
-import { pickList } from '@/components/lists/pickList';
 import { openPlace } from '@/hooks/openPlace';
 import { services } from '@/lib/boot/services';
 import { dismissRecommendations } from '@/lib/inbox/marks';
 import type { PlaceCard } from '@/lib/inbox/sections';
-import { addWithTips } from '@/lib/inbox/tips';
 import { rememberPlaces } from '@/lib/places/records';
 import { t } from '@/locales';
 import { snack } from '@/stores/promptStore';
@@ -11,14 +9,6 @@ import { snack } from '@/stores/promptStore';
 export async function openCard({ place, known }: PlaceCard): Promise<void> {
   if (!known) await services().db.write((tx) => rememberPlaces(tx, [place]));
   openPlace(place.id);
-}
-
-export async function addCard({ place }: PlaceCard): Promise<void> {
-  const list = await pickList({ placeId: place.id });
-  if (!list) return;
-  const { db } = services();
-  const { undo } = await db.write((tx) => addWithTips(tx, list.id, place));
-  snack(t('lists.added', { list: list.name }), () => db.write(undo));
 }
 
 export async function dismissCard({ place, recommendations }: PlaceCard): Promise<void> {
