@@ -3,6 +3,8 @@ import { unsentMarks } from '@/lib/inbox/marks';
 import { unsentPrefs } from '@/lib/inbox/prefs';
 import { unsentRecommendations } from '@/lib/inbox/sending';
 import { refreshSentPlaces } from '@/lib/inbox/sentPlaces';
+import { useAccountStore } from '@/stores/accountStore';
+import { resetInbox } from '@/stores/inboxStore';
 import { checkInbox } from './checkInbox';
 import { useDeliveryNews } from './useDeliveryNews';
 import { useFetched } from './useFetched';
@@ -20,6 +22,9 @@ export function useInboxUpkeep(): void {
   useDeliveryNews();
   usePushUpkeep();
   useFetched(refreshSentPlaces);
+
+  const accountId = useAccountStore((state) => state.me?.id);
+  useEffect(() => resetInbox, [accountId]);
 
   const { reload } = useFetched(useIsInFront() ? checkInbox : null);
   useEffect(() => {

@@ -8,6 +8,7 @@ import { useNow } from '@/hooks/useNow';
 import { timeAgo } from '@/lib/base/dates';
 import { dotted } from '@/lib/base/text';
 import type { NewFollower, NewReaction } from '@/lib/inbox/items';
+import { shortName } from '@/lib/inbox/wording';
 import { Face } from './Face';
 
 interface Props {
@@ -32,7 +33,7 @@ export function ActivityRow({ item }: Props) {
     <PersonRow
       person={item.from}
       leading={face}
-      title={t(`inbox.reacted.${item.emoji}`, { name: item.from.displayName })}
+      title={t(`inbox.reacted.${item.emoji}`, { name: shortName(item.from) })}
       caption={dotted(item.dish, when)}
       trailing={<Thumbnail photo={item.review.cover} {...reactionLook[item.emoji]} />}
       onPress={() => openReview(item.review.id)}

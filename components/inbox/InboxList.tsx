@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Failure } from '@/components/ui/Failure';
 import { Notice } from '@/components/ui/Notice';

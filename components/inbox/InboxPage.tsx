@@ -8,9 +8,8 @@ import { useUnreadCount } from '@/hooks/useUnreadCount';
 import { isUnreachable } from '@/lib/base/errors';
 import { services } from '@/lib/boot/services';
 import { markAllRead } from '@/lib/inbox/marks';
+import { unreadInWords } from '@/lib/inbox/wording';
 import { InboxList } from './InboxList';
-
-const MOST_COUNTED = 99;
 
 export function InboxPage() {
   const { t } = useTranslation();
@@ -20,15 +19,10 @@ export function InboxPage() {
   const [reload, reloading] = useAction(refresh.reload);
   const [readAll] = useAction(() => markAllRead(services()));
 
-  function caption() {
-    if (unread > 0) return t('inbox.new', { number: unread > MOST_COUNTED ? `${MOST_COUNTED}+` : unread });
-    return inbox.data?.fetched ? t('inbox.nothingNew') : undefined;
-  }
-
   return (
     <TabPage
       title={t('common.tabs.inbox')}
-      caption={caption()}
+      caption={unreadInWords(unread) ?? (inbox.data?.fetched ? t('inbox.nothingNew') : undefined)}
       actions={
         <>
           <IconButton icon="refresh" label={t('common.refresh')} busy={reloading} onPress={reload} />

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import type { Recipient } from '@/lib/inbox/recipients';
 import type { Offer } from '@/lib/inbox/sending';
-import { namesInWords, placesInWords } from '@/lib/inbox/wording';
-import { t } from '@/locales';
+import { placesInWords } from '@/lib/inbox/wording';
 import { radius, space, themedStyles } from '@/theme';
 import { PlaceHeading } from './PlaceHeading';
 
@@ -13,21 +13,15 @@ interface Props {
   chosen: Recipient[];
 }
 
-function reachInWords({ review }: Offer, outsiders: Recipient[]): string | null {
-  if (!review) return null;
-  if (review.audience === 'private') return t('inbox.send.reach.onlyMe');
-  if (outsiders.length === 0) return t('inbox.send.reach.followers');
-  return t('inbox.send.reach.outsiders', { names: namesInWords(outsiders), count: outsiders.length });
-}
-
 /** The card as friends will see it, and what of the user's own it gives away. */
 export function OfferPreview({ offer, chosen }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { places, review } = offer;
-  const outsiders = chosen.filter(({ followsMe }) => !followsMe);
-  const coverShows = review?.audience === 'followers' && (chosen.length === 0 || outsiders.length < chosen.length);
+  const coverShows =
+    review?.audience === 'followers' && (chosen.length === 0 || chosen.some(({ followsMe }) => followsMe));
   const hasOwnPlace = places.some(({ source, sharedBy }) => source !== 'provider' && sharedBy === null);
-  const reach = [reachInWords(offer, outsiders), hasOwnPlace && t('inbox.send.reach.ownPlace')]
+  const reach = [review && t(`inbox.send.reach.${review.audience}`), hasOwnPlace && t('inbox.send.reach.ownPlace')]
     .filter(Boolean)
     .join(' ');
   return (

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { placeIcon } from '@/components/places/placeIcon';
 import { Txt } from '@/components/ui/Txt';
 import { VerdictBadge } from '@/components/ui/VerdictBadge';
 import { Thumbnail } from '@/components/wall/Thumbnail';
 import type { PhotoRef, Verdict } from '@/lib/base/types';
 import { space } from '@/theme';
+import { UnreadDot } from './UnreadDot';
 
 interface Props {
   /** The line above the name, such as "Mara recommends". */
@@ -16,22 +16,22 @@ interface Props {
   verdict: Verdict | null;
   details: string | null;
   compact?: boolean;
-  /** At the end of the lead. */
-  mark?: ReactNode;
+  unread?: boolean;
 }
 
 /** The top of a recommendation, the same for whoever sends it and whoever gets it. */
-export function PlaceHeading({ lead, name, category, cover, verdict, details, compact, mark }: Props) {
+export function PlaceHeading({ lead, name, category, cover, verdict, details, compact, unread }: Props) {
+  const narrow = useWindowDimensions().width < 360;
   return (
     <View style={styles.heading}>
-      <Thumbnail photo={cover} icon={placeIcon(category)} color="highlight" size={compact ? 64 : 76} />
+      <View>
+        <Thumbnail photo={cover} icon={placeIcon(category)} color="highlight" size={compact || narrow ? 64 : 76} />
+        {unread && <UnreadDot />}
+      </View>
       <View style={styles.words}>
-        <View style={styles.lead}>
-          <Txt variant="caption" numberOfLines={2} style={styles.fill}>
-            {lead}
-          </Txt>
-          {mark}
-        </View>
+        <Txt variant="caption" numberOfLines={3}>
+          {lead}
+        </Txt>
         <Txt variant="heading" numberOfLines={compact ? 1 : 2}>
           {name}
         </Txt>
@@ -51,7 +51,6 @@ export function PlaceHeading({ lead, name, category, cover, verdict, details, co
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', gap: space.wide },
   words: { flex: 1, justifyContent: 'center', gap: 1 },
-  lead: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -60,6 +59,5 @@ const styles = StyleSheet.create({
     rowGap: 3,
     paddingTop: 2,
   },
-  fill: { flex: 1 },
   shrink: { flexShrink: 1 },
 });

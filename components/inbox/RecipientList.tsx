@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from '@/components/ui/Divider';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
@@ -25,6 +25,10 @@ export function RecipientList({ offer, recipients, chosen, onToggle }: Props) {
   const [query, setQuery] = useState('');
   // The sheet keeps its height while a search narrows the list, so that the field stays under the finger.
   const [height, setHeight] = useState<number>();
+  // On a short screen the friends come first, so that they show without scrolling.
+  const { height: screenHeight, fontScale } = useWindowDimensions();
+  const short = screenHeight / fontScale < 640;
+  const preview = <OfferPreview offer={offer} chosen={chosen} />;
   return (
     <PagedList
       data={searchPeople(recipients, query)}
@@ -35,12 +39,13 @@ export function RecipientList({ offer, recipients, chosen, onToggle }: Props) {
       ItemSeparatorComponent={Line}
       ListHeaderComponent={
         <View style={styles.header}>
-          <OfferPreview offer={offer} chosen={chosen} />
+          {!short && preview}
           {recipients.length > 1 && (
             <SearchField label={t('inbox.send.search')} value={query} onChangeText={setQuery} />
           )}
         </View>
       }
+      ListFooterComponent={short ? preview : null}
       ListEmptyComponent={
         <Txt center role="status" variant="caption" style={styles.nobody}>
           {t('inbox.send.nobody')}
@@ -59,7 +64,7 @@ export function RecipientList({ offer, recipients, chosen, onToggle }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: space.tight },
+  content: { paddingBottom: space.gap },
   header: { gap: space.wide, paddingBottom: space.tight },
   nobody: { padding: space.section },
 });

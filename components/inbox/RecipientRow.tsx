@@ -27,7 +27,11 @@ export const RecipientRow = memo(function RecipientRow({ recipient, places, chec
     <PersonRow
       flush
       person={recipient}
-      caption={dotted(t('people.handle', { handle: recipient.handle }), history)}
+      caption={dotted(
+        t('people.handle', { handle: recipient.handle }),
+        !recipient.followsMe && t('inbox.send.notFollowing'),
+        history,
+      )}
       checked={checked}
       onPress={() => onToggle(recipient.id)}
     />

@@ -12,12 +12,14 @@ import { SendBar } from './SendBar';
 
 interface Props {
   offer: Offer;
+  /** The only friends offered, ticked already. */
   onlyTo?: string[];
+  message: string;
   onQueued(): void;
   onFindFriends(): void;
 }
 
-export function RecommendSheet({ offer, onlyTo, onQueued, onFindFriends }: Props) {
+export function RecommendSheet({ offer, onlyTo, message, onQueued, onFindFriends }: Props) {
   const { t } = useTranslation();
   const live = useRecipients(offer.places.map(({ id }) => id));
   const [ticked, setTicked] = useState(onlyTo ?? []);
@@ -46,7 +48,8 @@ export function RecommendSheet({ offer, onlyTo, onQueued, onFindFriends }: Props
             <SendBar
               chosen={chosen}
               placeholder={t(onlyTo ? 'inbox.send.backPlaceholder' : 'inbox.send.placeholder')}
-              onSend={(message) => queueRecommendation(services(), offer, chosen, message).then(onQueued)}
+              startWith={message}
+              onSend={(typed) => queueRecommendation(services(), offer, chosen, typed).then(onQueued)}
             />
           </>
         );

@@ -19,7 +19,6 @@ import { useFix } from '@/stores/positionStore';
 import { openCard } from './cardActions';
 import { CardFooter } from './CardFooter';
 import { PlaceHeading } from './PlaceHeading';
-import { UnreadDot } from './UnreadDot';
 import { Voice } from './Voice';
 
 interface Props {
@@ -63,7 +62,7 @@ export function RecommendationCard({ card, glowing }: Props) {
           cover={recommendations.find(({ review }) => review?.cover)?.review?.cover ?? null}
           verdict={alone ? newest.verdict : null}
           details={dotted(distanceLabel(place, fix) ?? place.address, hoursInWords(place, now))}
-          mark={recommendations.some(({ read }) => !read) && <UnreadDot />}
+          unread={recommendations.some(({ read }) => !read)}
         />
       </Tap>
       {voices.slice(0, heard).map((voice) => (

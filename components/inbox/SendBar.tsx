@@ -9,22 +9,21 @@ import { useUnsavedSheet } from '@/hooks/useUnsavedSheet';
 import { lengthOf, tidy } from '@/lib/base/text';
 import type { Person } from '@/lib/base/types';
 import { MOST_FRIENDS } from '@/lib/inbox/sending';
+import { shortName } from '@/lib/inbox/wording';
 import { space, themedStyles } from '@/theme';
 
 interface Props {
   chosen: Person[];
   placeholder: string;
+  startWith: string;
   onSend(message: string): Promise<void>;
 }
 
-// A longer name would wrap the button.
-const LONGEST_NAME = 18;
-
 /** The message and the button. It holds the text itself, so that typing redraws none of the list above. */
-export function SendBar({ chosen, placeholder, onSend }: Props) {
+export function SendBar({ chosen, placeholder, startWith, onSend }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [message, setMessage] = useState('');
+  const [message, setMessage] = useState(startWith);
   const [send, sending] = useAction(() => onSend(message));
   const length = lengthOf(tidy(message));
   const count = chosen.length;
@@ -33,8 +32,7 @@ export function SendBar({ chosen, placeholder, onSend }: Props) {
   function label() {
     if (count === 0) return t('inbox.send.choose');
     if (count > MOST_FRIENDS) return t('inbox.send.tooManyFriends', { most: MOST_FRIENDS });
-    const name = chosen[0].displayName;
-    return count === 1 && name.length <= LONGEST_NAME ? t('inbox.send.toOne', { name }) : t('inbox.send.to', { count });
+    return t('inbox.send.to', { count, name: shortName(chosen[0]) });
   }
 
   return (

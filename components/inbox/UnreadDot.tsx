@@ -2,25 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, themedStyles } from '@/theme';
 
-interface Props {
-  /** On the corner of an avatar. */
-  perched?: boolean;
-}
-
-export function UnreadDot({ perched }: Props) {
+/** It sits on the corner of the picture beside it. */
+export function UnreadDot() {
   const { t } = useTranslation();
-  const styles = useStyles();
-  return <View accessible role="img" aria-label={t('inbox.unread')} style={[styles.dot, perched && styles.perched]} />;
+  return <View accessible role="img" aria-label={t('inbox.unread')} style={useStyles().dot} />;
 }
 
 const useStyles = themedStyles((c) => ({
   dot: {
-    width: 14,
-    height: 14,
+    position: 'absolute',
+    top: -3,
+    left: -3,
+    width: 16,
+    height: 16,
     borderRadius: radius.round,
-    borderWidth: 2,
+    borderWidth: 3,
     borderColor: c.panel,
     backgroundColor: c.highlight,
   },
-  perched: { position: 'absolute', top: -2, right: -2 },
 }));

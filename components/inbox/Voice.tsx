@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/account/Avatar';
+import { openProfile } from '@/components/people/PersonRow';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
@@ -11,50 +12,69 @@ import { radius, sizes, space, themedStyles } from '@/theme';
 
 interface Props {
   recommendation: Recommendation;
-  /** With the sender's face, name and verdict, where nothing above has given them. */
+  /** With the sender's name and verdict, where nothing above has given them. */
   named: boolean;
 }
 
-/** What one friend said of a place. It opens their review, if the user may read that. */
+/** What one friend said of a place. Their face opens their profile, and their words open a review that may be read. */
 export function Voice({ recommendation: { from, message, verdict, dish, review }, named }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (!named && !message && !dish && !review) return null;
 
-  const content = (
-    <>
-      <View style={styles.words}>
-        {named && (
-          <View style={styles.sender}>
-            <Avatar person={from} size={26} />
-            <Txt variant="row" numberOfLines={1} style={styles.name}>
-              {from.displayName}
-            </Txt>
-            {verdict && <VerdictBadge verdict={verdict} />}
-          </View>
-        )}
-        {message ? <Txt>{t('inbox.card.quote', { message })}</Txt> : null}
-        {dish || review ? (
-          <Txt variant="caption">{dish ? t('inbox.card.had', { dish }) : t('inbox.card.theirReview')}</Txt>
-        ) : null}
-      </View>
-      {review && <Icon name="chevron-forward" size={18} color="fgQuiet" />}
-    </>
+  function caption() {
+    if (dish) return t('inbox.card.had', { dish });
+    if (review) return t('inbox.card.theirReview');
+    return message ? null : t('people.handle', { handle: from.handle });
+  }
+
+  const words = (
+    <View style={styles.words}>
+      {named && (
+        <View style={styles.sender}>
+          <Txt variant="row" numberOfLines={1} style={styles.name}>
+            {from.displayName}
+          </Txt>
+          {verdict && <VerdictBadge verdict={verdict} />}
+        </View>
+      )}
+      {message ? <Txt color="fgStrong">{t('inbox.card.quote', { message })}</Txt> : null}
+      {caption() && <Txt variant="caption">{caption()}</Txt>}
+    </View>
   );
-  const look = [styles.voice, named && styles.well];
-  if (!review) return <View style={look}>{content}</View>;
+
   return (
-    <Tap role="link" onPress={() => openReview(review.id)} style={[look, styles.target]}>
-      {content}
-    </Tap>
+    <View style={styles.well}>
+      <Tap
+        label={t('inbox.card.profile', { name: from.displayName })}
+        onPress={() => openProfile(from)}
+        style={styles.face}
+      >
+        <Avatar person={from} size={32} />
+      </Tap>
+      {review ? (
+        <Tap role="link" onPress={() => openReview(review.id)} style={styles.link}>
+          {words}
+          <Icon name="chevron-forward" size={16} color="fgQuiet" />
+        </Tap>
+      ) : (
+        words
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles((c) => ({
-  voice: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
-  well: { padding: 10, borderRadius: radius.field, backgroundColor: c.inset },
-  target: { minHeight: sizes.touch },
-  words: { flex: 1, gap: space.tight },
-  sender: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
-  name: { flexShrink: 1 },
+  well: {
+    flexDirection: 'row',
+    gap: 2,
+    padding: space.tight,
+    paddingRight: space.gap,
+    borderRadius: radius.field,
+    backgroundColor: c.inset,
+  },
+  face: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center' },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  words: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: 5 },
+  sender: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.gap },
+  name: { maxWidth: '100%' },
 }));

@@ -12,7 +12,7 @@ interface Props {
 /** For the Place page: what friends said, until adding the place to a list keeps it there. */
 export function WaitingTips({ placeId }: Props) {
   const { t } = useTranslation();
-  const { data = [] } = useLive(readRecommendationsOf, ['inboxItems'], placeId);
+  const { data = [] } = useLive(readRecommendationsOf, ['inboxItems', 'friends'], placeId);
   const waiting = withoutRepeats(data.filter(({ state }) => state === 'new'));
   if (waiting.length === 0) return null;
   return (

@@ -24,8 +24,13 @@ const ROWS_A_BLOCK = 25;
 
 const unreadOf = (items: Item[]) => items.filter(({ read }) => !read).map(({ id }) => id);
 
-function sectionOf(name: SectionName, { shown, hasMore }: Section<unknown>, blocks: Block[]): Block[] {
-  const more = { key: `more ${name}`, unreadIds: [], element: <ShowMore section={name} showing={shown.length} /> };
+function sectionOf(name: SectionName, { shown, hasMore, unread }: Section<unknown>, blocks: Block[]): Block[] {
+  const unreadBehind = unread - blocks.flatMap(({ unreadIds }) => unreadIds).length;
+  const more = {
+    key: `more ${name}`,
+    unreadIds: [],
+    element: <ShowMore section={name} showing={shown.length} unread={unreadBehind} />,
+  };
   const [first, ...rest] = hasMore ? [...blocks, more] : blocks;
   if (!first) return [];
   return [{ ...first, element: <Titled title={t(`inbox.sections.${name}`)}>{first.element}</Titled> }, ...rest];
@@ -42,7 +47,9 @@ function rowsOf<T extends Item>(name: SectionName, section: Section<T>, draw: (i
 
 /** The four sections as the rows of one list. An empty section is left out. */
 export function inboxBlocks({ recommendation, follower, reaction, suggestedFriend }: Inbox): Block[] {
-  const firstWaiting = recommendation.shown.find((card) => card.recommendations.some(({ state }) => state === 'new'));
+  const firstWaiting = recommendation.shown.find((card) =>
+    card.recommendations.some(({ state, isReply }) => state === 'new' && !isReply),
+  );
   const cards = recommendation.shown.map((card) => ({
     key: card.place.id,
     unreadIds: unreadOf(card.recommendations),

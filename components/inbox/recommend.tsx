@@ -9,6 +9,7 @@ import { claimVerdictBack } from '@/lib/inbox/verdictBack';
 import { namesInWords, placesInWords } from '@/lib/inbox/wording';
 import { readFriends } from '@/lib/people/follows';
 import { t } from '@/locales';
+import { takeRefusedMessage } from '@/stores/inboxStore';
 import { confirm, notify, openSheet, showError, snack } from '@/stores/promptStore';
 import { RecommendSheet } from './RecommendSheet';
 
@@ -17,8 +18,8 @@ function sayWhyItWaits(error: unknown) {
   else snack(t(isUnreachable(error) ? 'inbox.send.waitsOffline' : 'inbox.send.waits'));
 }
 
-/** With `onlyTo`, those friends are the only ones offered, and are ticked already. */
 async function openRecommendSheet(title: string, offer: Offer, onlyTo?: string[]): Promise<boolean> {
+  const message = takeRefusedMessage(offer.places);
   const outcome = await openSheet<'queued' | 'findFriends'>({
     title,
     scroll: false,
@@ -26,6 +27,7 @@ async function openRecommendSheet(title: string, offer: Offer, onlyTo?: string[]
       <RecommendSheet
         offer={offer}
         onlyTo={onlyTo}
+        message={message}
         onQueued={() => close('queued')}
         onFindFriends={() => close('findFriends')}
       />
@@ -39,7 +41,9 @@ async function openRecommendSheet(title: string, offer: Offer, onlyTo?: string[]
 }
 
 async function sendBackToOwner(offer: Offer): Promise<boolean> {
-  const owners = (await readFriends(services().db)).filter(({ id }) => offer.places.every((p) => p.sharedBy === id));
+  const owners = (await readFriends(services().db)).filter(({ id }) =>
+    offer.places.every(({ sharedBy }) => sharedBy === id),
+  );
   if (offer.review && owners.length > 0)
     return openRecommendSheet(t('inbox.send.backTitle', { names: namesInWords(owners) }), offer, [owners[0].id]);
   const count = offer.places.length;

@@ -19,9 +19,7 @@ const tokenFrom = ({ type, data }: Notifications.DevicePushToken): PushToken => 
 const phonePush: PushPort = {
   permission: async () => permissionFrom(await Notifications.getPermissionsAsync()),
 
-  async requestPermission() {
-    return permissionFrom(await Notifications.requestPermissionsAsync());
-  },
+  requestPermission: async () => permissionFrom(await Notifications.requestPermissionsAsync()),
 
   token: async () => tokenFrom(await Notifications.getDevicePushTokenAsync()),
 

@@ -13,7 +13,7 @@ interface Arrival {
   from: Person;
 }
 
-export interface ReviewLink {
+interface ReviewLink {
   id: string;
   cover: PhotoRef | null;
 }
@@ -54,6 +54,7 @@ export const ITEM_KINDS = ['recommendation', 'follower', 'reaction'] as const sa
 interface KeptItem extends Pick<InboxItem, 'id' | 'kind' | 'position' | 'read'> {
   /** Recommendations of one place share a card. */
   cardId: string;
+  fromId: string;
   state: Recommendation['state'] | null;
   /** As the server sent it. `read` and `state` beside it hold the user's marks since. */
   item: InboxItem;
@@ -63,6 +64,7 @@ const itemsTable = defineTable<KeptItem>('inboxItems', {
   id: 'plain',
   kind: 'plain',
   cardId: 'plain',
+  fromId: 'plain',
   position: 'plain',
   read: 'flag',
   state: 'plain',
@@ -73,18 +75,18 @@ export const keepItems = (tx: Transaction, items: readonly InboxItem[]): Promise
   putRecords(
     tx,
     itemsTable,
-    items.map((item) =>
-      item.kind === 'recommendation'
-        ? { ...item, item, cardId: item.place.id }
-        : { ...item, item, cardId: item.id, state: null },
-    ),
+    items.map((item) => {
+      const cardId = item.kind === 'recommendation' ? item.place.id : item.id;
+      return { state: null, ...item, item, cardId, fromId: item.from.id };
+    }),
   );
 
-export const NOT_DISMISSED = "state IS NOT 'dismissed'";
+/** A dismissal and a block take effect at once, before any refresh. */
+export const IS_SHOWN = "state IS NOT 'dismissed' AND fromId NOT IN (SELECT id FROM friends WHERE blocked)";
 
 /** Newest first. */
 export async function readItems(db: Reader, which: string, params: SqlValue[] = []): Promise<InboxItem[]> {
-  const rows = await readWhere(db, itemsTable, `${NOT_DISMISSED} AND (${which}) ORDER BY position DESC`, params);
+  const rows = await readWhere(db, itemsTable, `${IS_SHOWN} AND (${which}) ORDER BY position DESC`, params);
   return rows.map(({ item, read, state }) => ({ ...item, read, ...(state && { state }) }));
 }
 

@@ -7,7 +7,7 @@ import { placeFrom } from '@/lib/places/records';
 import { readPlaceSummaries, type PlaceSummary } from '@/lib/reviews/placeSummaries';
 import {
   ITEM_KINDS,
-  NOT_DISMISSED,
+  IS_SHOWN,
   readItems,
   type ItemKind,
   type NewFollower,
@@ -30,6 +30,8 @@ export type SectionName = ItemKind | 'suggestedFriend';
 export interface Section<T> {
   shown: T[];
   hasMore: boolean;
+  /** Shown or not. */
+  unread: number;
 }
 
 export interface Inbox {
@@ -45,8 +47,18 @@ export const UNREAD_TABLES = ['inboxItems', ...SUGGESTION_TABLES] as const;
 export const INBOX_TABLES = [...UNREAD_TABLES, 'places', 'reviews', 'lists', 'listEntries'] as const;
 
 const ON_NEWEST_CARDS = `cardId IN (
-  SELECT cardId FROM inboxItems WHERE kind = ? AND ${NOT_DISMISSED} GROUP BY cardId ORDER BY max(position) DESC LIMIT ?
+  SELECT cardId FROM inboxItems WHERE kind = ? AND ${IS_SHOWN} GROUP BY cardId ORDER BY max(position) DESC LIMIT ?
 )`;
+
+/** The unread count takes in pages not yet fetched. */
+const readPaging = (db: Reader) =>
+  db.all<{ kind: ItemKind; next: number | null; unread: number }>(
+    `SELECT kind, next,
+       unreadAfter + (SELECT count(*) FROM inboxItems WHERE kind = section.kind AND NOT read AND ${IS_SHOWN}) AS unread
+     FROM inboxSections section`,
+  );
+
+const countUnread = (suggestions: Suggestion[]) => suggestions.filter(({ read }) => !read).length;
 
 async function intoCards(db: Reader, all: Recommendation[]): Promise<PlaceCard[]> {
   const byPlace = groupBy(all, ({ place }) => place.id);
@@ -66,13 +78,13 @@ export async function readInbox(db: Reader, sizes: Record<SectionName, number>):
       ITEM_KINDS.map(() => ON_NEWEST_CARDS).join(' OR '),
       ITEM_KINDS.flatMap((kind) => [kind, sizes[kind] + 1]),
     ),
-    db.all<{ kind: SectionName; next: number | null }>('SELECT kind, next FROM inboxSections'),
+    readPaging(db),
     readSuggestions(db),
   ]);
-  const section = <T>(name: SectionName, all: T[]): Section<T> => ({
-    shown: all.slice(0, sizes[name]),
-    hasMore: all.length > sizes[name] || pages.some(({ kind, next }) => kind === name && next !== null),
-  });
+  const section = <T>(name: SectionName, all: T[]): Section<T> => {
+    const { next = null, unread = 0 } = pages.find(({ kind }) => kind === name) ?? {};
+    return { shown: all.slice(0, sizes[name]), hasMore: all.length > sizes[name] || next !== null, unread };
+  };
   const recommendations = items.filter((item) => item.kind === 'recommendation');
   const followers = items.filter((item) => item.kind === 'follower');
   const reactions = items.filter((item) => item.kind === 'reaction');
@@ -81,17 +93,11 @@ export async function readInbox(db: Reader, sizes: Record<SectionName, number>):
     recommendation: section('recommendation', await intoCards(db, recommendations)),
     follower: section('follower', followers),
     reaction: section('reaction', reactions),
-    suggestedFriend: section('suggestedFriend', suggestions),
+    suggestedFriend: { ...section('suggestedFriend', suggestions), unread: countUnread(suggestions) },
   };
 }
 
-/** Items on pages not yet fetched count too. */
 export async function readUnreadCount(db: Reader): Promise<number> {
-  const [[{ unread }], suggestions] = await Promise.all([
-    db.all<{ unread: number }>(
-      'SELECT count(*) + (SELECT total(unreadAfter) FROM inboxSections) AS unread FROM inboxItems WHERE NOT read',
-    ),
-    readSuggestions(db),
-  ]);
-  return unread + suggestions.filter(({ read }) => !read).length;
+  const [pages, suggestions] = await Promise.all([readPaging(db), readSuggestions(db)]);
+  return pages.reduce((sum, { unread }) => sum + unread, countUnread(suggestions));
 }

@@ -16,7 +16,7 @@ const tipOf = ({ from, message, dish, verdict }: Recommendation): Tip => ({
 export const withoutRepeats = (recommendations: readonly Recommendation[]): Recommendation[] =>
   Array.from(groupBy(recommendations, (one) => one.from.id + tipOf(one).message).values(), ([newest]) => newest);
 
-export interface Addition {
+interface Addition {
   /** False for a place that the list held already. */
   isNew: boolean;
   undo(tx: Transaction): Promise<void>;
@@ -41,7 +41,7 @@ export async function addWithTips(tx: Transaction, listId: string, place: Place)
 /** From the Inbox pages on this phone, and from the tips that lists have kept. */
 export const readRecommendedToMe = (db: Reader): Promise<{ placeId: string; senderId: string }[]> =>
   db.all(
-    `SELECT cardId AS placeId, item ->> '$.from.id' AS senderId FROM inboxItems
+    `SELECT cardId AS placeId, fromId AS senderId FROM inboxItems
      WHERE kind = 'recommendation' AND NOT item ->> 'isReply'
      UNION SELECT placeId, tip.value ->> 'userId' FROM listEntries, json_each(tips) tip WHERE tips <> '[]'`,
   );

@@ -1,10 +1,17 @@
+import { clip, lengthOf } from '@/lib/base/text';
 import type { Person, PlaceFacts } from '@/lib/base/types';
 import { t } from '@/locales';
 import type { Delivery } from './sending';
 
+const LONGEST_NAME = 20;
+
+/** For a name inside a sentence, which a very long one would push out of sight. */
+export const shortName = ({ displayName }: Pick<Person, 'displayName'>): string =>
+  lengthOf(displayName) > LONGEST_NAME ? `${clip(displayName, LONGEST_NAME - 2).trimEnd()}…` : displayName;
+
 /** "Mara", "Mara and Theo", "Mara and 2 others". */
 export function namesInWords(people: readonly Pick<Person, 'displayName'>[]): string {
-  const [first, second] = people.map(({ displayName }) => displayName);
+  const [first, second] = people.map(shortName);
   if (people.length === 1) return first;
   return people.length === 2
     ? t('inbox.names.two', { first, second })
@@ -26,3 +33,7 @@ export function deliveryInWords({ outgoing, refusals }: Delivery): { sent: strin
     }),
   };
 }
+
+/** "3 new", "99+ new", and null for none. */
+export const unreadInWords = (count: number): string | null =>
+  count > 0 ? t('inbox.new', { number: count > 99 ? '99+' : count }) : null;

@@ -78,7 +78,7 @@ begin
     'kind', section,
     'items', array_remove(array(select private.inbox_item(item) from unnest(page) item), null),
     'next', next_page,
-    -- The app says "99+", so counting further would only slow a full Inbox down.
+    -- Past 99 the app shows no number, so counting to the end would only slow a full Inbox down.
     'unreadAfter', (select count(*) from (
       select from public.inbox_items
       where user_id = me and kind = section and not read and not hidden and position < next_page
@@ -94,7 +94,7 @@ declare
   me constant uuid := private.caller();
 begin
   return to_jsonb(array(
-    select private.inbox_page(me, kind, greatest(1, least(size, 200)), coalesce(before, 9e18::bigint))
+    select private.inbox_page(me, kind, greatest(1, least(size, 1000)), coalesce(before, 9e18::bigint))
     from jsonb_to_recordset(wanted) page (kind text, size int, before bigint) limit 3
   ));
 end $$;

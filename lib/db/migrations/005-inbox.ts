@@ -23,6 +23,7 @@ CREATE TABLE inboxItems (
   id TEXT PRIMARY KEY NOT NULL,
   kind TEXT NOT NULL,
   cardId TEXT NOT NULL,
+  fromId TEXT NOT NULL,
   position INTEGER NOT NULL,
   read INTEGER NOT NULL,
   state TEXT,
