@@ -36,17 +36,17 @@ test('search works without an account, shows only the newest reply, and says whe
   await search.fill('forno');
   await expect.poll(() => held.length).toBe(1);
   await search.fill('slat lime');
-  await expect(button(page, /^Salt & Lime/)).toBeVisible();
+  await expect(button(page, /^Salt & Lime.*156 m/)).toBeVisible();
   await held[0].fulfill({ response: await held[0].fetch() });
   await expectAccessible(page);
-  await expect(button(page, /^Salt & Lime/)).toBeVisible();
+  await expect(button(page, /^Salt & Lime.*156 m/)).toBeVisible();
 
   await page.context().setOffline(true);
   await search.fill('for');
   await expect(text(page, 'Offline — add a place by name')).toBeVisible();
   await page.context().setOffline(false);
   await tap(page, 'Try again');
-  await expect(button(page, /^Forno Basso/)).toBeVisible();
+  await expect(button(page, /^Forno Basso.*89 m/)).toBeVisible();
 });
 
 test('a saved place follows the catalogue, under a correction that can be taken back', async ({ newPhone }) => {

@@ -186,3 +186,10 @@ test('--dry-run prints a place a line, and one bad file fails the run without st
   expect(stderr).toContain('missing.json: There is no such file.');
   expect(status).toBe(1);
 });
+
+test('--dry-run is obeyed when npm takes it for its own', () => {
+  const { stdout } = spawnSync('npm', ['run', '--silent', 'places:load', '--dry-run', fileWith(overpass)], {
+    encoding: 'utf8',
+  });
+  expect(JSON.parse(stdout)).toEqual(cafe);
+});

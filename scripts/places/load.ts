@@ -65,7 +65,9 @@ async function main() {
   if (values.help) return console.log(USAGE);
   if (paths.length === 0) throw new LoadError(USAGE);
 
-  const server = values['dry-run'] ? null : chooseServer();
+  // npm keeps a --dry-run that comes before the "--" for itself.
+  const dryRun = values['dry-run'] || process.env.npm_config_dry_run === 'true';
+  const server = dryRun ? null : chooseServer();
   if (server) console.error(`Loading into ${server.url}`);
   const write = server ? catalogueWriter(server) : print;
   for (const path of paths) await load(path, write).catch(fail);

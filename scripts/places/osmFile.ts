@@ -56,16 +56,20 @@ function explain(error: NodeJS.ErrnoException): string {
 /** The elements or features of a file, one at a time, however large it is. */
 export async function* readRecords(path: string, onBytes: (count: number) => void): AsyncGenerator<Json> {
   const json = new Assembler();
+  let records = 0;
   try {
     for await (const token of await tokensOf(path, onBytes)) {
       json.consume(token);
       if (token.name !== 'endObject') continue;
       const { current, depth } = json;
       if (Array.isArray(current) && (depth === 1 || (depth === 2 && LISTS.includes(String(json.path[0]))))) {
+        records++;
         yield current.pop();
       } else if (depth === 0) {
-        if (RECORD_TYPES.includes(current.type)) yield current;
-        else if (!LISTS.some((list) => Array.isArray(current[list]))) throw new LoadError(EXPECTED);
+        if (RECORD_TYPES.includes(current.type)) {
+          records++;
+          yield current;
+        } else if (!LISTS.some((list) => Array.isArray(current[list]))) throw new LoadError(EXPECTED);
         // Overpass answers a query that ran out of time or memory with the part it had, and a remark.
         else if (/error/i.test(current.remark ?? '')) {
           throw new LoadError(
@@ -75,6 +79,7 @@ export async function* readRecords(path: string, onBytes: (count: number) => voi
       }
     }
   } catch (cause) {
-    throw new LoadError(`${path}: ${explain(cause as Error)}`, { cause });
+    const where = records > 0 ? `${path}, after record ${records}` : path;
+    throw new LoadError(`${where}: ${explain(cause as Error)}`, { cause });
   }
 }

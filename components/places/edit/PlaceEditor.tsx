@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PinPicker } from '@/components/map/PinPicker';
+import { placeIcon } from '@/components/places/placeIcon';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { FieldError } from '@/components/ui/FieldError';
@@ -8,7 +9,6 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { placeIcon } from '@/components/places/placeIcon';
 import { limits } from '@/constants/limits';
 import { usePlaceForm } from '@/hooks/usePlaceForm';
 import { tidy } from '@/lib/base/text';
@@ -68,9 +68,6 @@ export function PlaceEditor({ place, adding }: Props) {
           />
         </>
       )}
-      {adding !== 'pin' && (
-        <HoursFields slots={form.slots} timezone={form.timezone} checked={checked} onChange={change} />
-      )}
       {!adding && (
         <RowGroup>
           <SwitchRow
@@ -81,6 +78,9 @@ export function PlaceEditor({ place, adding }: Props) {
             onChange={(closedPermanently) => change({ closedPermanently })}
           />
         </RowGroup>
+      )}
+      {adding !== 'pin' && (
+        <HoursFields slots={form.slots} timezone={form.timezone} checked={checked} onChange={change} />
       )}
       {adding !== 'hours' && (
         <Section title={t('places.edit.pin')}>

@@ -9,7 +9,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { readTime, slotProblem, type Slot } from '@/lib/places/hoursForm';
 import { dayName, shortDayName, WEEKDAYS } from '@/lib/places/weeklyHours';
-import { radius, sizes, space, themedStyles } from '@/theme';
+import { radius, sizes, space, themedStyles, tint } from '@/theme';
 
 interface Props {
   slot: Slot;
@@ -50,7 +50,7 @@ export function SlotCard({ slot, label, checked, onChange, onRemove }: Props) {
                 onPress={() => onChange({ ...slot, days })}
                 style={[styles.day, on && styles.dayOn]}
               >
-                <Txt variant="chip" color={on ? 'onSolid' : 'fgQuiet'} maxFontSizeMultiplier={1.2}>
+                <Txt variant="chip" color={on ? 'action' : 'fgQuiet'} maxFontSizeMultiplier={1.2}>
                   {shortDayName(day)}
                 </Txt>
               </Tap>
@@ -63,7 +63,7 @@ export function SlotCard({ slot, label, checked, onChange, onRemove }: Props) {
               <Field
                 label={t(label)}
                 value={slot[end]}
-                placeholder={example}
+                placeholder={t('places.edit.example', { example })}
                 inputMode="numeric"
                 selectTextOnFocus
                 invalid={checked && !times[end]}
@@ -98,7 +98,7 @@ export function SlotCard({ slot, label, checked, onChange, onRemove }: Props) {
 
 const useStyles = themedStyles((c) => ({
   card: { gap: space.gap, paddingHorizontal: 10, paddingBottom: 6 },
-  days: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
+  days: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.tight },
   day: {
     flexGrow: 1,
     minWidth: sizes.touch,
@@ -108,7 +108,7 @@ const useStyles = themedStyles((c) => ({
     borderRadius: radius.field,
     backgroundColor: c.inset,
   },
-  dayOn: { backgroundColor: c.action },
+  dayOn: { ...tint(c.action), borderColor: c.action },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   grow: { flex: 1 },
 }));

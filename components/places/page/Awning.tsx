@@ -12,7 +12,7 @@ const STRIPES = Array.from({ length: 11 }, (_, index) => index);
 /** The striped, scalloped canopy over a shopfront. It hangs over whatever follows it. */
 export function Awning({ color }: Props) {
   const { colors, dark } = useTheme();
-  const cloth = [alpha(colors[color], dark ? 0.62 : 0.82), alpha(colors[color], dark ? 0.18 : 0.12)];
+  const cloth = [alpha(colors[color], 0.82), alpha(colors[color], dark ? 0.2 : 0.12)];
   return (
     <View aria-hidden style={styles.awning}>
       {STRIPES.map((index) => (

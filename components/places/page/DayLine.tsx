@@ -11,8 +11,8 @@ interface Props {
 }
 
 const MARKS = [DAY / 4, DAY / 2, (DAY * 3) / 4];
-const NOW_SIZE = 16;
-const TRACK_HEIGHT = 6;
+const NEEDLE = { width: 2, height: 20 };
+const TRACK_HEIGHT = 8;
 
 const along = (minutes: number) => `${(minutes / DAY) * 100}%` as const;
 
@@ -44,13 +44,10 @@ const useStyles = themedStyles((c) => ({
   opening: { position: 'absolute', height: TRACK_HEIGHT, borderRadius: radius.round, backgroundColor: c.action },
   now: {
     position: 'absolute',
-    top: (TRACK_HEIGHT - NOW_SIZE) / 2,
-    width: NOW_SIZE,
-    height: NOW_SIZE,
-    marginLeft: -NOW_SIZE / 2,
+    top: (TRACK_HEIGHT - NEEDLE.height) / 2,
+    ...NEEDLE,
+    marginLeft: -NEEDLE.width / 2,
     borderRadius: radius.round,
-    borderWidth: 3,
-    borderColor: c.panel,
     backgroundColor: c.fgStrong,
   },
   marks: { flexDirection: 'row', justifyContent: 'center' },

@@ -25,18 +25,25 @@ export function Shopfront({ place, verdict, covers }: PlaceFront) {
   const { t } = useTranslation();
   const facts = dotted(place.category, distanceLabel(place, useFix()));
   const { open, label, next } = openState(place, useNow());
+  const [latest, ...earlier] = covers;
   const trading = !place.closedPermanently;
   const accent = verdict ? verdictLook[verdict].color : 'action';
   const color = trading ? accent : 'fieldEdge';
+  const closing = next ? t('places.state.closes', next) : t('places.state.neverCloses');
   const closingSoon = open && next && next.minutes <= CLOSING_SOON_MINUTES;
 
   return (
     <Card flush>
-      {covers.length > 0 ? (
+      {latest ? (
         <View style={styles.window}>
-          {covers.map((cover, index) => (
-            <PhotoImage key={index} photo={cover} size="small" style={index === 0 ? styles.widePane : styles.pane} />
-          ))}
+          <PhotoImage photo={latest} size="small" style={styles.widePane} />
+          {earlier.length > 0 && (
+            <View style={styles.panes}>
+              {earlier.map((cover, index) => (
+                <PhotoImage key={index} photo={cover} size="small" style={styles.pane} />
+              ))}
+            </View>
+          )}
         </View>
       ) : (
         <View style={styles.emblem}>
@@ -69,7 +76,7 @@ export function Shopfront({ place, verdict, covers }: PlaceFront) {
                 color={open ? 'action' : 'fgQuiet'}
               />
               <Txt variant="chip" color={closingSoon ? 'highlight' : 'fgBody'} style={styles.nextChange}>
-                {open && next ? t('places.state.closes', next) : label}
+                {open ? closing : label}
               </Txt>
             </View>
           )}
@@ -80,8 +87,9 @@ export function Shopfront({ place, verdict, covers }: PlaceFront) {
 }
 
 const styles = StyleSheet.create({
-  window: { height: 190, flexDirection: 'row', gap: 2 },
+  window: { height: 210, flexDirection: 'row', gap: 2, paddingTop: AWNING_HEIGHT / 3 },
   widePane: { flex: 2 },
+  panes: { flex: 1, gap: 2 },
   pane: { flex: 1 },
   emblem: { alignItems: 'center', paddingTop: AWNING_HEIGHT + space.gutter },
   sign: { gap: space.tight, padding: space.gutter, paddingTop: space.wide },
