@@ -9,7 +9,6 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { originFor, OVERSCAN, partWay, worldSize, type Camera, type Point } from '@/lib/map/camera';
-import { markerLevel } from '@/lib/map/clusters';
 
 /** Worklets that drive the camera. */
 export interface Steering {
@@ -30,6 +29,7 @@ interface MapCamera {
   steering: Steering;
 }
 
+const ZOOM_BETWEEN_DRAWINGS = 0.4;
 const slowingDown = Easing.out(Easing.cubic);
 
 export function useMapCamera(start: Camera): MapCamera {
@@ -48,7 +48,7 @@ export function useMapCamera(start: Camera): MapCamera {
     (camera) => {
       const last = reported.get();
       const travelled = Math.hypot(camera.x - last.x, camera.y - last.y) * worldSize(camera.zoom);
-      if (travelled < OVERSCAN / 2 && markerLevel(camera.zoom) === markerLevel(last.zoom)) return;
+      if (travelled < OVERSCAN / 2 && Math.abs(camera.zoom - last.zoom) < ZOOM_BETWEEN_DRAWINGS) return;
       reported.set(camera);
       scheduleOnRN(draw, camera);
     },

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -22,19 +22,13 @@ interface MapGestures {
   justDragged(): boolean;
 }
 
-const CLICK_AFTER_DRAG_MS = 100;
-
 export function useMapGestures(steering: Steering, size: Size, onTap?: (point: Point) => void): MapGestures {
   const calm = useReducedMotion();
   const pinched = useSharedValue(false);
-  const dragEnd = useRef(0);
+  const dragging = useSharedValue(false);
   const latestTap = useLatest(onTap);
   const tapAt = useCallback((point: Point) => latestTap.current?.(point), [latestTap]);
-  const markDrag = useCallback(
-    (dragging: boolean) => void (dragEnd.current = dragging ? Infinity : performance.now()),
-    [],
-  );
-  const justDragged = useCallback(() => performance.now() - dragEnd.current < CLICK_AFTER_DRAG_MS, []);
+  const justDragged = useCallback(() => dragging.get(), [dragging]);
 
   return useMemo(() => {
     const { current, heading, hold, glide } = steering;
@@ -43,7 +37,7 @@ export function useMapGestures(steering: Steering, size: Size, onTap?: (point: P
       .minDistance(DRAG_SLOP)
       .averageTouches(true)
       .onBegin(() => pinched.set(false))
-      .onStart(() => scheduleOnRN(markDrag, true))
+      .onStart(() => dragging.set(true))
       .onChange(({ changeX, changeY }) => hold(panBy(current(), changeX, changeY)))
       .onEnd(({ velocityX, velocityY }) => {
         const speed = Math.hypot(velocityX, velocityY);
@@ -51,7 +45,7 @@ export function useMapGestures(steering: Steering, size: Size, onTap?: (point: P
         // A cubic ease starts at three times its mean speed, so this takes over from the finger without a jolt.
         const reach = coasts ? (Math.min(1, FASTEST_FLING / speed) * COAST_SECONDS) / 3 : 0;
         glide(panBy(current(), velocityX * reach, velocityY * reach), coasts ? COAST_SECONDS * 1000 : 0);
-        scheduleOnRN(markDrag, false);
+        requestAnimationFrame(() => dragging.set(false));
       });
 
     const pinch = Gesture.Pinch()
@@ -66,8 +60,10 @@ export function useMapGestures(steering: Steering, size: Size, onTap?: (point: P
       .maxDelay(250)
       .onEnd(({ x, y }) => glide(zoomAbout(heading(), 1, pointAt(current(), size, x, y)), ZOOM_MS));
 
-    const tap = Gesture.Tap().onEnd(({ x, y }) => scheduleOnRN(tapAt, pointAt(current(), size, x, y)));
+    const tap = Gesture.Tap()
+      .maxDistance(DRAG_SLOP)
+      .onEnd(({ x, y }) => scheduleOnRN(tapAt, pointAt(current(), size, x, y)));
 
     return { moves: Gesture.Simultaneous(drag, pinch), taps: Gesture.Exclusive(doubleTap, tap), justDragged };
-  }, [steering, size, calm, pinched, markDrag, tapAt, justDragged]);
+  }, [steering, size, calm, pinched, dragging, tapAt, justDragged]);
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { worldSize, type Point, type Size } from '@/lib/map/camera';
-import { PLANE_MIDDLE, usePlane } from './mapContext';
+import { CHILDREN_ONLY, PLANE_MIDDLE, usePlane } from './mapContext';
 
 interface Props extends Point, Size {
   /** How far below its top edge the spot is. Halfway unless given. */
@@ -24,5 +24,5 @@ export function Anchored({ x, y, width, height, foot = height / 2, raised, child
 }
 
 const styles = StyleSheet.create({
-  anchored: { position: 'absolute', pointerEvents: 'box-none' },
+  anchored: { position: 'absolute', pointerEvents: CHILDREN_ONLY },
 });

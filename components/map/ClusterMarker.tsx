@@ -6,7 +6,7 @@ import { Txt } from '@/components/ui/Txt';
 import { DISC_SIZE } from '@/lib/map/labels';
 import { PIN_KINDS, tallyKinds, type Pin } from '@/lib/map/pins';
 import { clusterInWords, shortCount } from '@/lib/map/wording';
-import { sizes, useTheme } from '@/theme';
+import { radius, sizes, useTheme } from '@/theme';
 import { Anchored } from './Anchored';
 import { PIN_COLORS } from './pinLook';
 
@@ -71,5 +71,5 @@ export const ClusterMarker = memo(function ClusterMarker({ pins, x, offScreen, o
 });
 
 const styles = StyleSheet.create({
-  target: { flex: 1, justifyContent: 'center' },
+  target: { flex: 1, justifyContent: 'center', borderRadius: radius.field, pointerEvents: 'auto' },
 });

@@ -38,6 +38,12 @@ export function MapLegend({ camera }: Props) {
 const useStyles = themedStyles((c) => ({
   legend: { flex: 1, alignItems: 'flex-start', gap: 5, pointerEvents: 'none' },
   scale: { alignItems: 'flex-start' },
-  small: { fontSize: 11, lineHeight: 15, paddingHorizontal: 4, borderRadius: 4, backgroundColor: alpha(c.canvas, 0.8) },
+  small: {
+    fontSize: 11,
+    lineHeight: 15,
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    backgroundColor: alpha(c.canvas, 0.92),
+  },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: c.fgQuiet },
 }));

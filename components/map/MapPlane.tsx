@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { worldSize, type Camera, type Size } from '@/lib/map/camera';
-import { PLANE_MIDDLE, PlaneContext, type Plane } from './mapContext';
+import { CHILDREN_ONLY, PLANE_MIDDLE, PlaneContext, type Plane } from './mapContext';
 
 interface Props extends Omit<Plane, 'zoom'> {
   live: DerivedValue<Camera>;
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     top: -PLANE_MIDDLE,
     width: PLANE_MIDDLE * 2,
     height: PLANE_MIDDLE * 2,
-    pointerEvents: 'box-none',
+    pointerEvents: CHILDREN_ONLY,
     // Gives it a layer of its own in a browser, which then slides it without painting.
     backfaceVisibility: 'hidden',
   },

@@ -9,6 +9,7 @@ import { takeOverWheel } from '@/lib/device/wheel';
 import { isShortFlight, nearestCopy, pointAt, zoomAbout, type Camera, type Point, type Size } from '@/lib/map/camera';
 import { useFix } from '@/stores/positionStore';
 import { space } from '@/theme';
+import { CLOSEST_CONTINENTS, Continents } from './Continents';
 import { Grid } from './Grid';
 import type { MapFrame } from './mapContext';
 import { MapLegend } from './MapLegend';
@@ -70,7 +71,7 @@ export function MapSurface({ size, start, children, still, onTap, buttons, cover
   const plane = (
     // A new origin makes a new plane, so that its shift and its children's places change in the same frame.
     <MapPlane key={`${origin.x}/${origin.y}`} live={live} origin={origin} size={size} justDragged={justDragged}>
-      <Grid {...frame} />
+      {Math.round(camera.zoom) <= CLOSEST_CONTINENTS ? <Continents {...frame} /> : <Grid {...frame} />}
       {settings.mapTileUrl && <Tiles {...frame} template={settings.mapTileUrl} />}
       {fix && <UserSpot {...frame} fix={fix} />}
       {children(frame)}

@@ -12,9 +12,12 @@ import { useFriendPlacesNear } from '@/hooks/useFriendPlacesNear';
 import { useLive } from '@/hooks/useLive';
 import { useNow } from '@/hooks/useNow';
 import type { LatLng, VerdictFilter } from '@/lib/base/types';
+import { services } from '@/lib/boot/services';
 import { NEARBY_KILOMETRES as kilometres, nearbyPlaces, neighbourhoodOf, type NearbyPlace } from '@/lib/map/nearby';
+import { refreshFriendPlacesNear } from '@/lib/people/verdicts';
 import { isOpenNow } from '@/lib/places/openState';
 import { readPlaceSummaries, SUMMARY_TABLES } from '@/lib/reviews/placeSummaries';
+import { useAccountStore } from '@/stores/accountStore';
 import { space } from '@/theme';
 import { NearbyRow } from './NearbyRow';
 import { NothingNearby } from './NothingNearby';
@@ -29,6 +32,7 @@ const renderRow = ({ item }: { item: NearbyPlace }) => <NearbyRow {...item} />;
 
 export function NearbyList({ fix, filter }: Props) {
   const { t } = useTranslation();
+  const signedIn = useAccountStore(({ status }) => status === 'signedIn');
   const now = useNow();
   const [openOnly, setOpenOnly] = useState(false);
   const own = useLive(readPlaceSummaries, SUMMARY_TABLES, neighbourhoodOf(fix));
@@ -76,6 +80,7 @@ export function NearbyList({ fix, filter }: Props) {
             renderItem={renderRow}
             ListHeaderComponent={header}
             ListEmptyComponent={filteredOut}
+            onRefresh={signedIn ? () => refreshFriendPlacesNear(services(), fix) : undefined}
             contentContainerStyle={styles.list}
           />
         )

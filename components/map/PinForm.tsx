@@ -12,12 +12,11 @@ import { PinPicker } from './PinPicker';
 
 interface Props {
   place: Place;
-  near: LatLng | null;
   onSaved(pin: LatLng): void;
 }
 
 /** Gives a pin to a place that has none. The user may be far from it by now, so it does not start at the fix. */
-export function PinForm({ place, near, onSaved }: Props) {
+export function PinForm({ place, onSaved }: Props) {
   const { t } = useTranslation();
   const [pin, setPin] = useState<LatLng | null>(null);
   const [tried, setTried] = useState(false);
@@ -37,7 +36,7 @@ export function PinForm({ place, near, onSaved }: Props) {
   );
   return (
     <SheetBody footer={footer}>
-      <PinPicker pin={pin} onChange={setPin} near={near} />
+      <PinPicker pin={pin} onChange={setPin} />
     </SheetBody>
   );
 }

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Txt } from '@/components/ui/Txt';
+import { useLive } from '@/hooks/useLive';
 import { useLocate } from '@/hooks/useLocate';
 import type { LatLng } from '@/lib/base/types';
 import { nearestCopy, project, unproject, type Point } from '@/lib/map/camera';
 import { formatCoordinates, parseCoordinates, roundPin } from '@/lib/map/coordinates';
+import { readLastPin } from '@/lib/map/pins';
 import { closeOn, keepInView, overDistrict, WHOLE_WORLD } from '@/lib/map/views';
 import { useFix } from '@/stores/positionStore';
 import { alpha, radius, space, themedStyles } from '@/theme';
@@ -19,7 +21,7 @@ interface Props {
   pin: LatLng | null;
   /** Null when the coordinates are cleared or cannot be read, so that the pin saved is always the pin shown. */
   onChange(pin: LatLng | null): void;
-  /** Where to look while there is no pin and no fix. */
+  /** Where to look while there is no pin. Otherwise it is the fix, or else the journal's last pin. */
   near?: LatLng | null;
 }
 
@@ -27,7 +29,10 @@ export function PinPicker({ pin, onChange, near }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const map = useRef<MapHandle>(null);
-  const district = useFix() ?? near;
+  const fix = useFix();
+  const last = useLive(readLastPin, []);
+  const settled = last.data !== undefined || last.error !== null;
+  const district = near ?? fix ?? last.data;
   const [typed, setTyped] = useState({ text: '', finished: false });
 
   function place(chosen: LatLng) {
@@ -60,16 +65,18 @@ export function PinPicker({ pin, onChange, near }: Props) {
   return (
     <View style={styles.picker}>
       <View role="group" aria-label={t('map.picker.map')} style={styles.frame}>
-        <MapView
-          ref={map}
-          startAt={() => (pin ? closeOn(pin) : district ? overDistrict(district) : WHOLE_WORLD)}
-          onTap={drop}
-          style={styles.map}
-        >
-          {({ camera }) =>
-            spot && <MovablePin key={`${lat}/${lng}`} x={nearestCopy(spot.x, camera.x)} y={spot.y} onDrop={drop} />
-          }
-        </MapView>
+        {settled && (
+          <MapView
+            ref={map}
+            startAt={() => (pin ? closeOn(pin) : district ? overDistrict(district) : WHOLE_WORLD)}
+            onTap={drop}
+            style={styles.map}
+          >
+            {({ camera }) =>
+              spot && <MovablePin key={`${lat}/${lng}`} x={nearestCopy(spot.x, camera.x)} y={spot.y} onDrop={drop} />
+            }
+          </MapView>
+        )}
         <View style={styles.hint}>
           <Txt variant="chip" maxFontSizeMultiplier={1.3}>
             {t(pin ? 'map.picker.moveHint' : 'map.picker.placeHint')}
@@ -95,8 +102,8 @@ export function PinPicker({ pin, onChange, near }: Props) {
 
 const useStyles = themedStyles((c) => ({
   picker: { gap: space.gap },
-  frame: { borderRadius: radius.card, borderWidth: 1, borderColor: c.hairline, overflow: 'hidden' },
-  map: { height: 220 },
+  frame: { height: 220, borderRadius: radius.card, borderWidth: 1, borderColor: c.hairline, overflow: 'hidden' },
+  map: { flex: 1 },
   hint: {
     position: 'absolute',
     top: space.gap,

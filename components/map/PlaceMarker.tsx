@@ -5,7 +5,7 @@ import { Txt } from '@/components/ui/Txt';
 import { LABEL } from '@/lib/map/labels';
 import type { Pin } from '@/lib/map/pins';
 import { pinInWords } from '@/lib/map/wording';
-import { alpha, sizes, themedStyles } from '@/theme';
+import { alpha, radius, sizes, themedStyles } from '@/theme';
 import { Anchored } from './Anchored';
 import { pinLook } from './pinLook';
 import { PinShape } from './PinShape';
@@ -61,7 +61,14 @@ export const PlaceMarker = memo(function PlaceMarker({ pin, x, labelWidth, selec
 });
 
 const useStyles = themedStyles((c) => ({
-  target: { width: sizes.touch, height: sizes.touch, alignSelf: 'center', justifyContent: 'flex-end' },
+  target: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignSelf: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radius.field,
+    pointerEvents: 'auto',
+  },
   label: {
     alignSelf: 'center',
     marginTop: 2,

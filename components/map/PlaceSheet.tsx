@@ -11,6 +11,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Txt } from '@/components/ui/Txt';
 import { VerdictBadge } from '@/components/ui/VerdictBadge';
+import { Thumbnail } from '@/components/wall/Thumbnail';
 import { logMeal } from '@/hooks/composing';
 import { openPlace } from '@/hooks/openPlace';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -24,7 +25,6 @@ import type { PlaceSummary } from '@/lib/reviews/placeSummaries';
 import { useFix } from '@/stores/positionStore';
 import { radius, space, springs, themedStyles } from '@/theme';
 import { pinLook } from './pinLook';
-import { PlaceThumb } from './PlaceThumb';
 
 interface Props {
   summary: PlaceSummary;
@@ -69,7 +69,7 @@ export function PlaceSheet({ summary, onClose, onHeight }: Props) {
       >
         <View style={styles.handle} />
         <View style={styles.summary}>
-          <PlaceThumb cover={cover} size={68} {...pinLook(summary)} />
+          <Thumbnail photo={cover} size={68} {...pinLook(summary)} />
           <View style={styles.words}>
             <Txt variant="heading" role="heading" aria-level={2} numberOfLines={2} style={styles.name}>
               {place.name}

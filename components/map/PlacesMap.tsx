@@ -69,7 +69,9 @@ export function PlacesMap({ summaries, lastPin, listId, placeId }: Props) {
 
   const buttons = (
     <>
-      {pins.length > 0 && <IconButton icon="scan-outline" label={t('map.fitAll')} onPress={() => framing.fit(pins)} />}
+      {pins.length > 0 && !selected && (
+        <IconButton icon="scan-outline" label={t('map.fitAll')} onPress={() => framing.fit(pins)} />
+      )}
       <Button
         small
         kind="tinted"
@@ -84,7 +86,7 @@ export function PlacesMap({ summaries, lastPin, listId, placeId }: Props) {
 
   return (
     <>
-      <UnpinnedBanner summaries={summaries} lastPin={lastPin} onPinned={showPinned} />
+      <UnpinnedBanner summaries={summaries} onPinned={showPinned} />
       <View style={styles.fill}>
         <MapView
           ref={map}

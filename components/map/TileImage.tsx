@@ -1,8 +1,8 @@
 import { memo, useCallback, useEffect, useState } from 'react';
 import { Image, Platform, StyleSheet, View } from 'react-native';
 import { useTile } from '@/hooks/useTile';
-import { TILE_SIZE, worldSize } from '@/lib/map/camera';
-import { tileUrl, type Tile } from '@/lib/map/tiles';
+import { TILE_SIZE } from '@/lib/map/camera';
+import { tileCorner, tileUrl, type Tile } from '@/lib/map/tiles';
 import { useTheme } from '@/theme';
 import { usePlane } from './mapContext';
 
@@ -21,12 +21,8 @@ export const TileImage = memo(function TileImage({ z, x, y, template, onShown }:
   useEffect(() => (shown ? onShown({ z, x, y }) : undefined), [shown, onShown, z, x, y]);
 
   if (!uri) return null;
-  const corner = {
-    left: x * TILE_SIZE - Math.round(origin.x * worldSize(z)),
-    top: y * TILE_SIZE - Math.round(origin.y * worldSize(z)),
-  };
   return (
-    <View style={[styles.tile, corner, shown && { backgroundColor: colors.canvas }]}>
+    <View style={[styles.tile, tileCorner({ z, x, y }, origin), shown && { backgroundColor: colors.canvas }]}>
       <View style={[styles.tile, dark && styles.night]}>
         <Image source={{ uri }} fadeDuration={0} onLoad={onLoad} onError={onError} style={styles.tile} />
       </View>

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Strip } from '@/components/ui/Strip';
 import type { LatLng } from '@/lib/base/types';
-import type { MapContents } from '@/lib/map/pins';
+import type { PlaceSummary } from '@/lib/reviews/placeSummaries';
 import { openSheet } from '@/stores/promptStore';
 import { choosePlace } from './choosePlace';
 import { PinForm } from './PinForm';
 
-interface Props extends MapContents {
+interface Props {
+  summaries: PlaceSummary[];
   onPinned(placeId: string, pin: LatLng): void;
 }
 
 /** Offers to pin the places that the map cannot show. */
-export function UnpinnedBanner({ summaries, lastPin, onPinned }: Props) {
+export function UnpinnedBanner({ summaries, onPinned }: Props) {
   const { t } = useTranslation();
   const unpinned = summaries.filter(({ place }) => place.lat === null);
   const count = unpinned.length;
@@ -24,7 +25,7 @@ export function UnpinnedBanner({ summaries, lastPin, onPinned }: Props) {
     const pin = await openSheet<LatLng>({
       title: t('map.unpinned.title', { name: place.name }),
       scroll: false,
-      render: (close) => <PinForm place={place} near={lastPin} onSaved={close} />,
+      render: (close) => <PinForm place={place} onSaved={close} />,
     });
     if (pin) onPinned(place.id, pin);
   }

@@ -25,7 +25,7 @@ export function UserSpot({ camera, size, fix }: Props) {
   const styles = useStyles();
   const { origin } = usePlane();
   const spot = project(fix);
-  if (!isInView(spot, camera, size, LARGEST_RING * Math.SQRT2 + OVERSCAN)) return null;
+  if (!isInView(spot, camera, size, LARGEST_RING + OVERSCAN)) return null;
 
   const [x, y] = [nearestCopy(spot.x, camera.x), spot.y];
   const level = markerLevel(camera.zoom);

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { Platform } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 import { ORIGIN_REACH, type Camera, type Point, type Size } from '@/lib/map/camera';
 
@@ -17,6 +18,9 @@ export interface Plane {
 
 /** From the plane's edge to its origin. It is this large because Android delivers no touch outside a view's bounds. */
 export const PLANE_MIDDLE = ORIGIN_REACH * 1.5;
+
+/** `box-none` for an animated view. In a browser its styles are inline, so what can be pressed inside it says `auto`. */
+export const CHILDREN_ONLY = Platform.OS === 'web' ? 'none' : 'box-none';
 
 export const PlaneContext = createContext<Plane | null>(null);
 

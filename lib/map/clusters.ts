@@ -5,26 +5,25 @@ export interface Cluster<T> extends Point {
   members: T[];
 }
 
-/** No two markers come closer than this on both axes, so each can be tapped. */
-export const SPACING = { x: 52, y: 60 };
+const WALKING_ZOOM = 13;
+
+/** No two markers come closer than this on both axes. Among streets it is just enough to tap each; further out, roomier. */
+export const spacingAt = (level: number): Point => (level < WALKING_ZOOM ? { x: 64, y: 64 } : { x: 46, y: 60 });
 
 // A point's own cell comes first: in a crowd, that is nearly always the answer.
 const COLUMN_STEPS = [0, -1, 1, 0, 0, -1, 1, -1, 1];
 const ROW_STEPS = [0, 0, 0, -1, 1, -1, -1, 1, 1];
 
-/** Markers are arranged anew every half zoom. Rounding down means that, in between, they only move apart. */
-export function markerLevel(zoom: number): number {
-  'worklet';
-  return Math.floor(zoom * 2) / 2;
-}
+/** Markers are arranged anew every quarter of a zoom. Rounding down means that, in between, they only move apart. */
+export const markerLevel = (zoom: number): number => Math.floor(zoom * 4) / 4;
 
 /**
  * One pass for one zoom level: each point joins a marker that is too close to it, or becomes one. Cells are the size of
  * the spacing, so each holds one marker at most. Where the camera looks plays no part, so panning regroups nothing.
  */
 export function clusterPoints<T extends Point>(points: readonly T[], level: number): Cluster<T>[] {
-  const columns = Math.floor(worldSize(level) / SPACING.x);
-  const rows = worldSize(level) / SPACING.y;
+  const columns = Math.floor(worldSize(level) / spacingAt(level).x);
+  const rows = worldSize(level) / spacingAt(level).y;
   const cells = new Map<number, Cluster<T>>();
 
   for (const point of points) {

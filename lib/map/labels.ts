@@ -4,9 +4,10 @@ import type { Cluster } from './clusters';
 /** A pin stands on its spot with its label beneath. A cluster's disc is centred on its spot. */
 export const PIN = { width: 32, height: 40 };
 export const DISC_SIZE = 40;
-export const LABEL = { height: 18, widest: 128 };
+export const LABEL = { height: 18, widest: 144 };
 
 const LABEL_PADDING = 12;
+const NARROWEST_LABEL = 68;
 
 interface Box {
   x: number;
@@ -33,10 +34,7 @@ function labelWidth(name: string): number {
   return Math.ceil(width);
 }
 
-const overlap = (a: Box, b: Box): boolean =>
-  a.top < b.top + b.height && b.top < a.top + a.height && Math.abs(a.x - b.x) * 2 < a.width + b.width;
-
-/** The width of each marker's label, or 0 where it would touch a marker or an earlier label. */
+/** The width of each marker's label, cut to keep clear of markers and earlier labels. Zero where too little is left. */
 export function labelWidths(clusters: readonly Cluster<Point & { name: string }>[], level: number): number[] {
   const world = worldSize(level);
   const taken = clusters.map(({ x, y, members }): Box => {
@@ -54,7 +52,12 @@ export function labelWidths(clusters: readonly Cluster<Point & { name: string }>
       width: labelWidth(members[0].name),
       height: LABEL.height + 1,
     };
-    if (taken.some((box) => overlap(box, label))) return 0;
+    const narrowest = Math.min(label.width, NARROWEST_LABEL);
+    for (const box of taken) {
+      if (label.top >= box.top + box.height || box.top >= label.top + label.height) continue;
+      label.width = Math.min(label.width, Math.floor(Math.abs(label.x - box.x) * 2 - box.width));
+      if (label.width < narrowest) return 0;
+    }
     taken.push(label);
     return label.width;
   });

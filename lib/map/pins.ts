@@ -51,7 +51,7 @@ export const bareSummary = (place: Place): PlaceSummary => ({
   lists: [],
 });
 
-const readLastPin = (db: Reader): Promise<LatLng | null> =>
+export const readLastPin = (db: Reader): Promise<LatLng | null> =>
   db.first<LatLng>(
     `SELECT lat, lng FROM (
        SELECT placeId, createdAt AS at FROM reviews WHERE published = 1 AND deletedAt IS NULL

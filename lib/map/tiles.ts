@@ -1,4 +1,4 @@
-import { worldSize, type Camera, type Size } from './camera';
+import { TILE_SIZE, worldSize, type Camera, type Point, type Size } from './camera';
 
 /** Like a point's, `x` runs on past the world's edges. */
 export interface Tile {
@@ -20,6 +20,12 @@ export function tilesInView(camera: Camera, size: Size): Tile[] {
   const offCentre = ({ x, y }: Tile) => Math.hypot(x + 0.5 - middleX, y + 0.5 - middleY);
   return tiles.sort((a, b) => offCentre(a) - offCentre(b));
 }
+
+/** Where its top left corner lies at its own zoom, measured from the origin. */
+export const tileCorner = ({ z, x, y }: Tile, origin: Point) => ({
+  left: x * TILE_SIZE - Math.round(origin.x * worldSize(z)),
+  top: y * TILE_SIZE - Math.round(origin.y * worldSize(z)),
+});
 
 function shareGround(a: Tile, b: Tile): boolean {
   const [coarse, fine] = a.z < b.z ? [a, b] : [b, a];

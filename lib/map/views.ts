@@ -26,9 +26,9 @@ export interface Insets {
 export const STREET_ZOOM = 16;
 const DISTRICT_ZOOM = 14;
 const FIT_MARGIN = 64;
-const NEIGHBOURS_SHOWN = 8;
+const NEIGHBOURS_SHOWN = 6;
 
-export const WHOLE_WORLD: Camera = { x: 0.5, y: 0.42, zoom: 1 };
+export const WHOLE_WORLD: Camera = { x: 0.5, y: 0.47, zoom: 1.5 };
 
 export const closeOn = (pin: LatLng): Camera => ({ ...project(pin), zoom: STREET_ZOOM });
 
