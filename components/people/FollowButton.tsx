@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { followPerson, unblockPerson, unfollowPerson } from '@/hooks/following';
 import { useAction } from '@/hooks/useAction';
@@ -13,6 +14,9 @@ interface Props {
   large?: boolean;
 }
 
+// In a narrower row the longer label would leave no room for the name.
+const ROOM_FOR_FOLLOW_BACK = 350;
+
 const STEPS = { follow: followPerson, followBack: followPerson, following: unfollowPerson, unblock: unblockPerson };
 
 function stepWith(friend: Friend | null): keyof typeof STEPS {
@@ -23,18 +27,20 @@ function stepWith(friend: Friend | null): keyof typeof STEPS {
 
 export function FollowButton({ person, large }: Props) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const friend = useLive(readFriend, ['friends'], person.id).data;
   const step = stepWith(friend ?? null);
   const [run, busy] = useAction(() => STEPS[step](person));
   if (friend === undefined) return null;
 
+  const cramped = !large && width / fontScale < ROOM_FOR_FOLLOW_BACK;
   const inviting = large ? 'solid' : 'tinted';
   return (
     <Button
       small={!large}
       kind={STEPS[step] === followPerson ? inviting : 'outline'}
       icon={large && step === 'following' ? 'checkmark' : undefined}
-      label={t(`people.steps.${step}.label`)}
+      label={t(`people.steps.${cramped && step === 'followBack' ? 'follow' : step}.label`)}
       spoken={t(`people.steps.${step}.spoken`, { name: person.displayName })}
       busy={busy}
       onPress={run}

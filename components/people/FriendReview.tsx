@@ -11,8 +11,9 @@ import { ReviewBody } from '@/components/wall/ReviewBody';
 import { useFromFriends } from '@/hooks/useFromFriends';
 import { useLive } from '@/hooks/useLive';
 import { services } from '@/lib/boot/services';
-import { placeOf, readFriendMeal, refreshFriendMeal } from '@/lib/people/friendMeals';
+import { placeOf, readFriendMeal, refreshFriendMeal, type FriendMeal } from '@/lib/people/friendMeals';
 import { refreshReactions } from '@/lib/people/reactions';
+import { readPlace } from '@/lib/places/records';
 import { showPersonMenu } from './personMenu';
 import { PersonRow } from './PersonRow';
 import { ReactionBar } from './ReactionBar';
@@ -21,6 +22,9 @@ import { StaleStrip } from './StaleStrip';
 interface Props {
   id: string;
 }
+
+// The friend may have eaten at a place that is the user's own.
+const ownCopyOf = async (meal: FriendMeal) => (await readPlace(services().db, meal.place.id)) ?? placeOf(meal);
 
 export function FriendReview({ id }: Props) {
   const { t } = useTranslation();
@@ -51,14 +55,14 @@ export function FriendReview({ id }: Props) {
                 kind="outline"
                 icon="bookmark"
                 label={t('lists.addToList')}
-                onPress={() => savePlaceToList(placeOf(meal))}
+                onPress={() => ownCopyOf(meal).then(savePlaceToList)}
               />
               <Button
                 grow
                 kind="gold"
                 icon="paper-plane"
                 label={t('journal.review.recommend')}
-                onPress={() => recommend({ places: [placeOf(meal)] })}
+                onPress={async () => recommend({ places: [await ownCopyOf(meal)] })}
               />
             </ButtonRow>
           }

@@ -15,10 +15,12 @@ interface Props {
   counts?: ProfileCounts | null;
 }
 
-const COUNTED = ['meals', 'gems', 'followers', 'following'] as const;
+const FOR_ANYONE = ['followers', 'following'] as const;
+const FOR_FOLLOWERS = ['meals', 'gems', ...FOR_ANYONE] as const;
 
 export function FriendSummary({ friend, counts }: Props) {
   const { t } = useTranslation();
+  const counted = friend.following ? FOR_FOLLOWERS : FOR_ANYONE;
   return (
     <View style={styles.summary}>
       <View style={styles.person}>
@@ -35,7 +37,7 @@ export function FriendSummary({ friend, counts }: Props) {
       </View>
       {!friend.blocked && (
         <Card flush>
-          <Counts cells={COUNTED.map((name) => ({ label: t(`people.counts.${name}`), count: counts?.[name] }))} />
+          <Counts cells={counted.map((name) => ({ label: t(`people.counts.${name}`), count: counts?.[name] }))} />
         </Card>
       )}
       <FollowButton large person={friend} />

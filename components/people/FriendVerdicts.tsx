@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Section } from '@/components/ui/Section';
+import { Txt } from '@/components/ui/Txt';
 import { VerdictBadge } from '@/components/ui/VerdictBadge';
+import { Thumbnail } from '@/components/wall/Thumbnail';
 import { openReview } from '@/hooks/openReview';
 import { useFromFriends } from '@/hooks/useFromFriends';
 import { useLive } from '@/hooks/useLive';
 import { useToday } from '@/hooks/useNow';
 import { recentDate } from '@/lib/base/dates';
-import { dotted } from '@/lib/base/text';
 import { readVerdictsAt, refreshVerdictsAt } from '@/lib/people/verdicts';
+import { space } from '@/theme';
 import { FoldedRows } from './FoldedRows';
 import { PersonRow } from './PersonRow';
 
@@ -26,16 +29,33 @@ export function FriendVerdicts({ placeId }: Props) {
   return (
     <Section title={t('people.verdicts')}>
       <FoldedRows items={visits} atFirst={4}>
-        {({ id, author, dish, verdict, visitedOn }) => (
+        {({ id, author, dish, verdict, visitedOn, cover }) => (
           <PersonRow
             key={id}
+            brief
             person={author}
-            caption={dotted(recentDate(visitedOn, today), dish)}
-            trailing={<VerdictBadge verdict={verdict} />}
+            caption={dish}
+            trailing={cover && <Thumbnail photo={cover} icon="restaurant" color="action" />}
             onPress={() => openReview(id)}
-          />
+          >
+            <View style={styles.line}>
+              <VerdictBadge verdict={verdict} />
+              <Txt variant="caption">{recentDate(visitedOn, today)}</Txt>
+            </View>
+          </PersonRow>
         )}
       </FoldedRows>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.gap,
+    rowGap: 2,
+    paddingTop: space.tight,
+  },
+});

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import type { RuledField } from '@/hooks/useRuledField';
+import { space } from '@/theme';
 import { HomeCountryRow } from './HomeCountryRow';
 
 type Props = RuledField['props'] & { label?: string; onSubmitEditing?(): void };
@@ -10,7 +11,7 @@ type Props = RuledField['props'] & { label?: string; onSubmitEditing?(): void };
 export function OwnNumberField({ label, ...field }: Props) {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.number}>
       <Field
         label={label ?? t('people.discovery.number')}
         hint={t('people.discovery.numberHint')}
@@ -22,3 +23,5 @@ export function OwnNumberField({ label, ...field }: Props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ number: { gap: space.tight } });

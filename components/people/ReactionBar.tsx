@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { useFetched } from '@/hooks/useFetched';
+import { useFromFriends } from '@/hooks/useFromFriends';
 import { useLive } from '@/hooks/useLive';
 import { services } from '@/lib/boot/services';
 import { countOf, react, readReactions, refreshReactions } from '@/lib/people/reactions';
@@ -55,7 +55,7 @@ function ReactionChip({ reactions, emoji }: { reactions: Reactions; emoji: Emoji
 export function ReactionBar({ reviewId }: Props) {
   const me = useAccountStore((state) => state.me);
   const reactions = useLive(readReactions, ['reactions'], reviewId).data;
-  useFetched(refreshReactions, reviewId);
+  useFromFriends(refreshReactions, reviewId);
   if (!me || !reactions) return null;
   return (
     <View>

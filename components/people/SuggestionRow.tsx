@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import type { RowProps } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
 import type { ContactMatch } from '@/lib/people/tables';
@@ -15,19 +17,28 @@ interface Props extends Pick<RowProps, 'leading'> {
 /** A contact who has an account, under the name that the address book gives them. */
 export function SuggestionRow({ match, children, ...row }: Props) {
   const { t } = useTranslation();
+  const action = (
+    <>
+      <FollowButton person={match} />
+      {children}
+    </>
+  );
   return (
-    <PersonRow
-      {...row}
-      person={match}
-      title={match.contactName || match.displayName}
-      action={
-        <>
-          <FollowButton person={match} />
-          {children}
-        </>
-      }
-    >
-      <Txt variant="caption">{t(`people.contacts.matchedBy.${match.matchedBy}`)}</Txt>
-    </PersonRow>
+    <View>
+      <PersonRow {...row} person={match} title={match.contactName || match.displayName} action={action} />
+      {match.matchedBy === 'phone' && (
+        <View style={styles.caution}>
+          <Icon name="information-circle-outline" size={15} color="fgQuiet" />
+          <Txt variant="caption" style={styles.words}>
+            {t('people.contacts.unverified')}
+          </Txt>
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  caution: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 14, paddingBottom: 10 },
+  words: { flex: 1 },
+});

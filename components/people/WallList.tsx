@@ -3,6 +3,7 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList, type ListRenderItemInfo } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Failure } from '@/components/ui/Failure';
 import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
@@ -12,6 +13,7 @@ import { Strip } from '@/components/ui/Strip';
 import { Txt } from '@/components/ui/Txt';
 import { verdictLook } from '@/components/ui/verdictLook';
 import { MealCard } from '@/components/wall/MealCard';
+import { useAction } from '@/hooks/useAction';
 import { useLive } from '@/hooks/useLive';
 import { useReactionCounts } from '@/hooks/useReactionCounts';
 import { useWall, type Wall } from '@/hooks/useWall';
@@ -44,19 +46,24 @@ function EmptyWall({ wall, query: { verdict = 'all', authorId } }: { wall: Wall;
   );
 }
 
-function WallEnd({ wall: { beyond, moreError, loadMore } }: { wall: Wall }) {
+function WallEnd({ wall }: { wall: Wall }) {
   const { t } = useTranslation();
+  const { beyond, moreError, loadMore } = wall;
+  const [refresh, refreshing] = useAction(wall.refresh);
   if (moreError) {
     const text = t(isUnreachable(moreError) ? 'people.wall.moreOffline' : 'people.wall.moreFailed');
     return <Strip inset text={text} action={{ label: t('common.retry'), onPress: loadMore }} />;
   }
   if (beyond === 'more') return <Spinner />;
   return (
-    beyond === 'nothing' && (
-      <Txt center variant="caption">
-        {t('people.wall.end')}
-      </Txt>
-    )
+    <>
+      {beyond === 'nothing' && (
+        <Txt center variant="caption">
+          {t('people.wall.end')}
+        </Txt>
+      )}
+      <Button small kind="plain" label={t('common.refresh')} busy={refreshing} onPress={refresh} />
+    </>
   );
 }
 

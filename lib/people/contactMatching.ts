@@ -43,6 +43,7 @@ const PREFIX_LENGTH = 5;
 const PREFIXES_A_DAY = 50_000;
 const PREFIXES_A_REQUEST = 5000;
 
+// Android binds each contact of a read as an SQL variable, and older versions allow 999.
 const CONTACTS_A_READ = 500;
 const HASHES_A_BREATH = 250;
 const HASHING_SHARE = 0.85;

@@ -8,7 +8,7 @@ import { seenPlacesTable } from '@/lib/db/tables';
 import { placeFrom, rememberPlaces } from '@/lib/places/records';
 import type { Meal } from '@/lib/reviews/meals';
 import type { Services } from '@/lib/services';
-import { dropMeals, dropPictures, dropPrivatePlaces } from './cache';
+import { dropMeals, dropPictures, dropPrivatePlaces, readFollowedIds } from './cache';
 import { refreshFriends } from './follows';
 import { keepReactions, type FetchedReactions } from './reactions';
 import { fetchAndKeep } from './server';
@@ -83,9 +83,9 @@ async function keepReply(tx: Transaction, { meals, gone }: Reply, covered: Condi
   return [...replaced, ...dropped].flatMap(({ photos }) => photos).filter(({ pictureId }) => !shown.has(pictureId));
 }
 
+/** Room is made here, on a refresh, since doing it for each further page would pull rows from under the reader. */
 function idsToRecheck({ db }: Services, which: Condition): Promise<string[]> {
   return db.write(async (tx) => {
-    // Never while a list is being paged through, which would pull rows from under the reader.
     await dropMeals(tx, every(which, OVERFLOW));
     const rows = await tx.all<{ id: string }>(`SELECT id FROM friendMeals WHERE ${which.sql}`, which.params);
     return rows.map(({ id }) => id);
@@ -106,8 +106,9 @@ export async function fetchMeals(services: Services, request: MealRequest): Prom
     }),
   );
   if (withdrawn.length > 0) await dropPictures(services, withdrawn);
-  // A follow may have ended elsewhere.
-  if (gone.length > 0) await refreshFriends(services);
+  // A follow may have begun or ended elsewhere.
+  const followed = new Set(await readFollowedIds(services.db));
+  if (gone.length > 0 || meals.some(({ author }) => !followed.has(author.id))) await refreshFriends(services);
   return meals;
 }
 
