@@ -21,7 +21,7 @@ export function AccountHeader() {
           <Txt variant="subtitle" numberOfLines={2}>
             {me?.displayName ?? t('account.header.title')}
           </Txt>
-          <Txt variant={me ? 'body' : 'caption'} color="fgQuiet">
+          <Txt variant={me ? 'body' : 'caption'} color="fgQuiet" numberOfLines={me ? 1 : undefined}>
             {t(`account.header.${status}`, { handle: me?.handle })}
           </Txt>
         </View>

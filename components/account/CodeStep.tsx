@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { Txt } from '@/components/ui/Txt';
 import { useAction } from '@/hooks/useAction';
 import { withRetry } from '@/hooks/withRetry';
@@ -73,7 +74,11 @@ export function CodeStep({ email, purpose, onLogin }: Props) {
 
   return (
     <>
-      <StepHeading icon="mail-unread" title={t('account.code.title')} body={t(`account.code.${purpose}`)}>
+      <StepHeading
+        emblem={<IconDisc name="mail-unread" size={60} />}
+        title={t('account.code.title')}
+        body={t(`account.code.${purpose}`)}
+      >
         <Txt center variant="row" color="action" style={styles.address}>
           {email}
         </Txt>
@@ -86,13 +91,13 @@ export function CodeStep({ email, purpose, onLogin }: Props) {
           disabled={code.length < CODE_LENGTH}
           onPress={() => verify(code)}
         />
-        <Button
-          kind="plain"
-          label={seconds > 0 ? t('account.code.resendIn', { seconds }) : t('account.code.resend')}
-          disabled={seconds > 0}
-          busy={resending}
-          onPress={resend}
-        />
+        {seconds > 0 ? (
+          <Txt center variant="caption" style={styles.countdown}>
+            {t('account.code.resendIn', { seconds })}
+          </Txt>
+        ) : (
+          <Button kind="plain" label={t('account.code.resend')} busy={resending} onPress={resend} />
+        )}
       </View>
     </>
   );
@@ -100,5 +105,6 @@ export function CodeStep({ email, purpose, onLogin }: Props) {
 
 const styles = StyleSheet.create({
   address: { alignSelf: 'stretch' },
+  countdown: { paddingVertical: space.wide, fontVariant: ['tabular-nums'] },
   actions: { gap: space.gap, paddingTop: space.wide },
 });

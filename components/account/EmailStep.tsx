@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { Logo } from '@/components/shell/Logo';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Txt } from '@/components/ui/Txt';
@@ -47,7 +48,11 @@ export function EmailStep({ mode, email, onCodeSent, onLogin }: Props) {
 
   return (
     <>
-      <StepHeading key={mode} title={t(`account.entry.${mode}.title`)} body={t(`account.entry.${mode}.body`)} />
+      <StepHeading
+        emblem={<Logo size={76} />}
+        title={t(`account.entry.${mode}.title`)}
+        body={t(`account.entry.${mode}.body`)}
+      />
       <Field
         {...email.props}
         label={t('account.email')}

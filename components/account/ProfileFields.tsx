@@ -36,7 +36,7 @@ export function ProfileFields({ form }: Props) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
-        leading={<Icon name="at" size={18} color="fgQuiet" />}
+        leading={!form.handleProps.value.includes('@') && <Icon name="at" size={18} color="fgQuiet" />}
         trailing={
           <View style={styles.mark}>
             {form.availability === 'checking' && <Spinner silent />}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { Page } from '@/components/ui/Page';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { useSignInSteps } from '@/hooks/useSignInSteps';
@@ -46,7 +47,11 @@ export function SignInFlow() {
     case 'newPassword':
       return (
         <Page title={t('account.title')}>
-          <StepHeading icon="key" title={t('account.recover.title')} body={t('account.recover.body')} />
+          <StepHeading
+            emblem={<IconDisc name="key" size={60} />}
+            title={t('account.recover.title')}
+            body={t('account.recover.body')}
+          />
           <NewPasswordForm onSaved={() => enter(step.login)} />
         </Page>
       );

@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Entrance } from '@/components/ui/Entrance';
-import type { IconName } from '@/components/ui/Icon';
-import { IconDisc } from '@/components/ui/IconDisc';
 import { Txt } from '@/components/ui/Txt';
 import { space } from '@/theme';
 
 interface Props {
-  icon?: IconName;
+  emblem?: ReactNode;
   title: string;
   body: string;
   children?: ReactNode;
 }
 
-export function StepHeading({ icon, title, body, children }: Props) {
+export function StepHeading({ emblem, title, body, children }: Props) {
   return (
     <Entrance style={styles.heading}>
-      {icon && <IconDisc name={icon} size={60} />}
+      {emblem}
       <Txt center variant="title" role="heading" aria-level={2}>
         {title}
       </Txt>
