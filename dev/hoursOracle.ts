@@ -14,8 +14,6 @@ const MINUTE_MS = 60_000;
 const BERLIN = { lat: 52.5, lon: 13.4, address: { country_code: 'de', state: 'Berlin' } };
 const ownZone = deviceTimeZone();
 
-export const readByLibrary = (text: string): OpeningHours => new OpeningHours(text, BERLIN);
-
 /** Every `opening_hours` value in the corpus, repeats included. */
 export const corpusHours = (): string[] =>
   corpusPlaceFiles()
@@ -24,7 +22,7 @@ export const corpusHours = (): string[] =>
 
 /** A moment of the ordinary week at which the app and the `opening_hours` package differ, if there is one. */
 export function disagreement(text: string, hours: HoursRange[]): Date | undefined {
-  const library = readByLibrary(text);
+  const library = new OpeningHours(text, BERLIN);
   const at = (day: number, time: string) => new Date(2026, 10, 8 + day, ...time.split(':').map(Number));
   // Two timetables that agree on both sides of each other's openings and closings agree at every minute.
   const changes = [

@@ -1,11 +1,10 @@
 import { expect, expectAccessible, sheet, tap, test, text } from './support/app';
 import { enterHours, saveMealAndOpenPlace } from './support/places';
+import { addPlaceByName } from './support/steps';
 
 async function openOwnPlace(page, name) {
   await tap(page, 'Log your first meal');
-  await page.getByLabel('Search places').fill(name);
-  await tap(page, 'Add a place by name');
-  await tap(page, 'Use this place');
+  await addPlaceByName(page, name);
   await saveMealAndOpenPlace(page, name);
 }
 

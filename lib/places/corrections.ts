@@ -26,7 +26,7 @@ const fieldsOf = (facts: PlaceFacts, corrections: Correction[]): Partial<PlaceFa
   Object.fromEntries(corrections.flatMap((name) => CORRECTABLE[name].map((field) => [field, facts[field]])));
 
 /** Hours count as the same when they are open at the same times, however they are written. */
-export function sameFact(a: PlaceFacts, b: PlaceFacts, field: keyof PlaceFacts): boolean {
+function sameFact(a: PlaceFacts, b: PlaceFacts, field: keyof PlaceFacts): boolean {
   if (field !== 'hours') return a[field] === b[field];
   return JSON.stringify(stretchesOf(a.hours ?? [])) === JSON.stringify(stretchesOf(b.hours ?? []));
 }

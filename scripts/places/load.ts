@@ -19,7 +19,8 @@ const figure = (count: number) => count.toLocaleString('en');
 
 function chooseServer(): Server {
   if (existsSync('.env')) process.loadEnvFile();
-  const { EXPO_PUBLIC_SUPABASE_URL: url, SUPABASE_SERVICE_ROLE_KEY: serviceKey } = process.env;
+  const url = process.env.EXPO_PUBLIC_SUPABASE_URL;
+  const serviceKey = process.env.SUPABASE_SERVICE_ROLE_KEY;
   if (url && serviceKey) return { url, serviceKey };
   const advice =
     'Set both EXPO_PUBLIC_SUPABASE_URL and SUPABASE_SERVICE_ROLE_KEY, or neither and run "supabase start".';

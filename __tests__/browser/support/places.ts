@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { button, expect, tap } from './app';
+import { fillDetails } from './steps';
 
 /** From the editor's photo step, through saving a gem, to the Place page. */
 export async function saveMealAndOpenPlace(page: Page, name: string) {
   await tap(page, 'Next');
-  await page.getByRole('radio', { name: 'Gem' }).click();
+  await fillDetails(page);
   await tap(page, 'Save');
   await expect(page).toHaveURL(/review/);
   await tap(page, new RegExp(`^${name}`));
