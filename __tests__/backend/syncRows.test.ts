@@ -44,9 +44,9 @@ test('places, reviews, drafts, photos, lists and entries reach a second phone ex
     ]);
   });
 
-  await sync(a, b);
+  await sync(a, b, a);
 
-  expect((await journalOn(b)).map((rows) => rows.length)).toEqual([2, 2, 2, 1, 1]);
+  expect((await journalOn(b)).map((rows) => rows.length)).toEqual([2, 2, 2, 2, 1]);
   expect(await journalOn(b)).toEqual(await journalOn(a));
   expect(await isAllSynced(a)).toBe(true);
 });

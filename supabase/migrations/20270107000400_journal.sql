@@ -52,7 +52,7 @@ create table public.saved_places (
   shared_by uuid,
   deleted_at bigint,
   updated_at bigint not null default 0,
-  device_id text collate "C" not null default '',
+  device_id text collate "C" not null default '' check (char_length(device_id) <= 100),
   version bigint not null default 0,
   primary key (owner_id, id),
   constraint place_pin check ((lat is null) = (lng is null) and lat between -90 and 90 and lng between -180 and 180)
@@ -76,7 +76,7 @@ create table public.reviews (
   shared_at timestamptz,
   is_news boolean not null default false,
   updated_at bigint not null default 0,
-  device_id text collate "C" not null default '',
+  device_id text collate "C" not null default '' check (char_length(device_id) <= 100),
   version bigint not null default 0,
   unique (id, owner_id),
   constraint review_verdict check (not published or verdict is not null),
@@ -115,9 +115,9 @@ create table public.photos (
   height integer check (height > 0),
   deleted_at bigint,
   updated_at bigint not null default 0,
-  device_id text collate "C" not null default '',
+  device_id text collate "C" not null default '' check (char_length(device_id) <= 100),
   version bigint not null default 0,
-  primary key (owner_id, id),
+  primary key (id, owner_id),
   constraint photo_review foreign key (review_id, owner_id) references public.reviews (id, owner_id) on delete cascade,
   constraint photo_own_key check (remote_key = private.photo_key(owner_id, id, picture_id)),
   constraint photo_whole_or_purged check (case
@@ -134,7 +134,7 @@ create table public.lists (
   position double precision not null check (abs(position) < 1e15),
   deleted_at bigint,
   updated_at bigint not null default 0,
-  device_id text collate "C" not null default '',
+  device_id text collate "C" not null default '' check (char_length(device_id) <= 100),
   version bigint not null default 0,
   primary key (owner_id, id),
   constraint list_name check (char_length(name) <= 40 and (name <> '' or deleted_at is not null))
@@ -150,7 +150,7 @@ create table public.list_entries (
   added_at bigint not null,
   removed_at bigint,
   updated_at bigint not null default 0,
-  device_id text collate "C" not null default '',
+  device_id text collate "C" not null default '' check (char_length(device_id) <= 100),
   version bigint not null default 0,
   primary key (owner_id, id)
 );
@@ -162,6 +162,10 @@ create index lists_by_version on public.lists (owner_id, version);
 create index list_entries_by_version on public.list_entries (owner_id, version);
 create index photos_by_review on public.photos (review_id, position);
 create index photos_to_sweep on public.photos (owner_id) where sweep_until is not null;
+
+-- Statistics say that a new user has no rows, and the planner would then find one by reading all of theirs.
+alter table public.reviews alter owner_id set statistics 0;
+alter table public.photos alter owner_id set statistics 0;
 
 -- A place as anyone but its owner may see it: the app's PlaceFacts, without the owner's corrections.
 create function private.shared_place(place public.saved_places) returns jsonb
