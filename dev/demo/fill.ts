@@ -13,7 +13,6 @@ import { addWithTips } from '@/lib/inbox/tips';
 import { STARTER_LIST_ID } from '@/lib/lists/lists';
 import { follow } from '@/lib/people/follows';
 import { react, unsentReactions } from '@/lib/people/reactions';
-import { unwrap } from '@/lib/remote/calls';
 import { syncOnce } from '@/lib/sync/run';
 import { writeLists, writeMeals } from './journals';
 import { dishPicture } from './pictures/dishes';
@@ -73,13 +72,10 @@ const ageInbox = (userId: string) =>
     [userId],
   );
 
-export const isDemoFilled = async (): Promise<boolean> =>
-  (await serverSql(`select from auth.users where raw_user_meta_data ? 'demoFilled'`)).length > 0;
-
 /** Makes the demo's accounts afresh and lives out their story, through the app's own code. */
-export async function fillDemo(centre: LatLng): Promise<void> {
+export async function fillDemo(centre: LatLng, timezone: string): Promise<void> {
   await deleteEarlierAccounts();
-  const places = await openNeighbourhood(centre);
+  const places = await openNeighbourhood(centre, timezone);
   const signedUp = await Promise.all(HANDLES.map((handle) => signUpDiner(handle, places)));
   const diners = Object.fromEntries(signedUp.map((diner) => [diner.person.handle, diner])) as Record<Handle, Diner>;
   await befriend(diners, places);
@@ -92,6 +88,4 @@ export async function fillDemo(centre: LatLng): Promise<void> {
   await unsentMarks.flush(services);
   await syncOnce(services);
   await ageInbox(person.id);
-
-  await unwrap(services.remote.auth.updateUser({ data: { demoFilled: true } }));
 }

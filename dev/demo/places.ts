@@ -1,4 +1,3 @@
-import { find as timeZonesAt } from 'geo-tz/all';
 import { addToCatalogue } from '@/dev/catalogue';
 import type { LatLng, Place } from '@/lib/base/types';
 import { placeFrom } from '@/lib/places/records';
@@ -45,8 +44,7 @@ const STREETS = ['Lantern Street', 'Quince Lane', 'Harbour Steps', 'Tilemakersâ€
 const METRES_A_DEGREE = 111_195;
 
 /** Puts an invented neighbourhood into the local catalogue. */
-export async function openNeighbourhood(centre: LatLng): Promise<Neighbourhood> {
-  const [timezone] = timeZonesAt(centre.lat, centre.lng);
+export async function openNeighbourhood(centre: LatLng, timezone: string): Promise<Neighbourhood> {
   const places = await addToCatalogue(
     Object.entries<Row>(PLACES).map(([name, [category, east, north, hours]], index) => ({
       providerId: `demo/${index}`,

@@ -1,3 +1,4 @@
+import { find as timeZonesAt } from 'geo-tz/all';
 import { parseArgs } from 'node:util';
 import { loadCorpusPlaces } from '@/dev/catalogue';
 import { hasCorpus } from '@/dev/corpus';
@@ -5,11 +6,20 @@ import { startFakePushSender } from '@/dev/fakePush';
 import { findProgram } from '@/dev/findProgram';
 import { LISBON } from '@/dev/journal';
 import { startLocalSupabase } from '@/dev/localSupabase';
+import { serverSql } from '@/dev/serverSql';
 import { startTileServer } from '@/dev/tileServer';
 import { buildWeb, serveWeb } from '@/dev/webBuild';
 import type { LatLng } from '@/lib/base/types';
-import { fillDemo, isDemoFilled } from './fill';
+import { fillDemo } from './fill';
 import { HANDLES, loginOf } from './story';
+
+// Set last, so that a run which was cut short starts again, and a finished one keeps what has been changed since.
+const markFilled = () =>
+  serverSql(`update auth.users set raw_user_meta_data['demoFilled'] = 'true' where email = $1`, [
+    loginOf('noor').email,
+  ]);
+const isFilled = async () =>
+  (await serverSql(`select from auth.users where raw_user_meta_data ? 'demoFilled'`)).length > 0;
 
 function readCentre(text: string): LatLng {
   const [lat, lng] = text.split(',').map(parseFloat);
@@ -47,9 +57,10 @@ async function main(): Promise<void> {
   let ready = false;
   await startFakePushSender(({ payload }) => ready && console.log(`Push: ${payload.title}. ${payload.body}`));
 
-  if (options.fresh || options.at || !(await isDemoFilled())) {
+  if (options.fresh || options.at || !(await isFilled())) {
     console.log('Painting the dishes and filling the journals. The first time takes about a minute…');
-    await fillDemo(centre);
+    await fillDemo(centre, timeZonesAt(centre.lat, centre.lng)[0]);
+    await markFilled();
   }
   console.log('Building the app…');
   await buildWeb('connected');
