@@ -14,7 +14,7 @@ type Row = [category: string, metresEast: number, metresNorth: number, hours: st
 
 const PLACES = {
   'Little Olive Kitchen': ['Mediterranean', -420, 730, ALL_DAY],
-  'Pho Lantern': ['Vietnamese', 150, 160, FROM_NOON],
+  'Pho Lantern': ['Vietnamese', 170, -130, FROM_NOON],
   'Morning Crumb': ['Bakery', -330, -350, MORNINGS],
   'Forno Basso': ['Pizza', 520, -140, FROM_NOON],
   'Trattoria Nove': ['Italian', 430, -820, TWO_SITTINGS],
@@ -28,13 +28,13 @@ const PLACES = {
   'Low Tide Bowls': ['Poke', 1250, -520, ALL_DAY],
   'The Saffron Boat': ['Seafood', 900, -1700, FROM_NOON],
   'Cocoa Attic': ['Dessert', -1150, -420, FROM_NOON],
-  'Glasshouse Table': ['Vegetarian', -300, 1800, TWO_SITTINGS],
+  'Glasshouse Table': ['Vegetarian', -300, 2500, TWO_SITTINGS],
   'The Long Table': ['Portuguese', 1300, 350, LATE],
   'Terrace 360': ['Brunch', -1100, -1600, ALL_DAY],
   'Cork & Candle': ['Wine bar', -1300, 480, LATE],
-  'Auntie Bea’s Hatch': ['Sandwiches', 520, 1950, null],
+  'Auntie Bea’s Hatch': ['Sandwiches', 620, 1400, null],
   'Two Spoons Gelato': ['Ice cream', 30, -620, ALL_DAY],
-  'Old Tram Canteen': ['Portuguese', -900, 2000, CLOSED_FOR_GOOD],
+  'Old Tram Canteen': ['Portuguese', -620, 1350, CLOSED_FOR_GOOD],
 } satisfies Record<string, Row>;
 
 export type PlaceName = keyof typeof PLACES;

@@ -79,7 +79,7 @@ export const TO_TRY: PlaceName[] = ['Cork & Candle', 'Auntie Bea’s Hatch', 'Tw
 export const LISTS: DemoList[] = [
   ['Date night', 'heart', ['Seven Seats', 'Cocoa Attic', 'Tin & Ember', 'Cork & Candle', 'Copper Ladle']],
   ['Brunch', 'cafe', ['Little Olive Kitchen', 'Slow Sunday', 'Morning Crumb']],
-  ['Open late', 'moon', ['Night Heron Ramen', 'Salt & Lime', 'Forno Basso']],
+  ['Night out', 'moon', ['Night Heron Ramen', 'Salt & Lime', 'Forno Basso']],
   [
     'For visitors',
     'earth',
