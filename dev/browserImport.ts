@@ -11,7 +11,7 @@ export async function offerFile(page: Page, button: string, name: string, conten
 
 /** Goes from any screen that has the bottom bar to the Import summary. */
 export async function importFile(page: Page, name: string, content: string | Buffer): Promise<void> {
-  await page.getByRole('tab', { name: 'Lists' }).click();
+  await page.getByRole('button', { name: 'Lists', exact: true }).click();
   await page.getByRole('button', { name: 'More', exact: true }).click();
   await offerFile(page, 'Import KMZ', name, content);
 }

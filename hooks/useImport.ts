@@ -3,6 +3,7 @@ import { Cancelled } from '@/lib/base/errors';
 import type { List } from '@/lib/base/types';
 import { services } from '@/lib/boot/services';
 import type { PickedDocument } from '@/lib/device/documents';
+import { discardPickedCopies } from '@/lib/device/pickedCopies';
 import { matchPlacemarks, type Matching } from '@/lib/importing/matching';
 import type { Job } from '@/lib/importing/pacing';
 import { readPlacesFile } from '@/lib/importing/readFile';
@@ -61,6 +62,7 @@ export function useImport(file: PickedDocument, listId: string | undefined) {
 
   useEffect(() => {
     readPlacesFile(file, begin('reading'))
+      .finally(discardPickedCopies)
       .then((reading) => {
         const nothing = whyNothingToImport(reading);
         return nothing ? refuse(nothing) : match(reading, listId);

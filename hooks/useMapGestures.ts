@@ -25,6 +25,7 @@ interface MapGestures {
 export function useMapGestures(steering: Steering, size: Size, onTap?: (point: Point) => void): MapGestures {
   const calm = useReducedMotion();
   const pinched = useSharedValue(false);
+  const midpoint = useSharedValue({ left: size.width / 2, top: size.height / 2 });
   const dragging = useSharedValue(false);
   const latestTap = useLatest(onTap);
   const tapAt = useCallback((point: Point) => latestTap.current?.(point), [latestTap]);
@@ -36,7 +37,11 @@ export function useMapGestures(steering: Steering, size: Size, onTap?: (point: P
     const drag = Gesture.Pan()
       .minDistance(DRAG_SLOP)
       .averageTouches(true)
-      .onBegin(() => pinched.set(false))
+      .onBegin(() => {
+        pinched.set(false);
+        // A finger stops a coasting map. It lets a zoom finish, since it may be the next double tap.
+        if (current().zoom === heading().zoom && current() !== heading()) glide(current(), 0);
+      })
       .onStart(() => dragging.set(true))
       .onChange(({ changeX, changeY }) => hold(panBy(current(), changeX, changeY)))
       .onEnd(({ velocityX, velocityY }) => {
@@ -49,9 +54,14 @@ export function useMapGestures(steering: Steering, size: Size, onTap?: (point: P
       });
 
     const pinch = Gesture.Pinch()
-      .onChange(({ scaleChange, focalX, focalY }) => {
+      // The gesture's own focal point is measured from the window in a browser, and from the view on a phone.
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        if (second) midpoint.set({ left: (first.x + second.x) / 2, top: (first.y + second.y) / 2 });
+      })
+      .onChange(({ scaleChange }) => {
+        const { left, top } = midpoint.get();
         pinched.set(true);
-        hold(zoomAbout(current(), Math.log2(scaleChange), pointAt(current(), size, focalX, focalY)));
+        hold(zoomAbout(current(), Math.log2(scaleChange), pointAt(current(), size, left, top)));
       })
       .onEnd(() => glide(current(), 0));
 
@@ -65,5 +75,5 @@ export function useMapGestures(steering: Steering, size: Size, onTap?: (point: P
       .onEnd(({ x, y }) => scheduleOnRN(tapAt, pointAt(current(), size, x, y)));
 
     return { moves: Gesture.Simultaneous(drag, pinch), taps: Gesture.Exclusive(doubleTap, tap), justDragged };
-  }, [steering, size, calm, pinched, dragging, tapAt, justDragged]);
+  }, [steering, size, calm, pinched, midpoint, dragging, tapAt, justDragged]);
 }

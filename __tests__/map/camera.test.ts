@@ -12,8 +12,9 @@ import {
   worldSize,
   zoomAbout,
 } from '@/lib/map/camera';
+import { landAlong } from '@/lib/map/land';
 import { ringSpans, roundSpan, spanLabel } from '@/lib/map/scale';
-import { aroundUser, closeOn, fitCamera, keepInView, uncover, WHOLE_WORLD } from '@/lib/map/views';
+import { aroundUser, closeOn, fitCamera, followPin, homeInOn, uncover, WHOLE_WORLD } from '@/lib/map/views';
 import { metresBetween } from '@/lib/places/distance';
 
 const size = { width: 390, height: 790 };
@@ -120,12 +121,31 @@ describe('framing', () => {
     expect(uncover(pointAt(camera, size, 150, 300), camera, size, insets)).toEqual(camera);
   });
 
-  test('the pin picker follows its pin only out of view', () => {
+  test('the pin picker follows a pin that leaves the view, unless the user had looked away', () => {
     const camera = closeOn(lisbon);
     const porto = { lat: 41.15, lng: -8.61 };
-    expect(keepInView({ ...lisbon, lat: 38.714 }, camera, size)).toBe(camera);
-    expect(keepInView(porto, camera, size)).toEqual(closeOn(porto));
+    expect(followPin({ ...lisbon, lat: 38.714 }, lisbon, camera, size)).toBe(camera);
+    expect(followPin(porto, lisbon, camera, size)).toEqual(closeOn(porto));
+    expect(followPin(porto, { ...porto, lat: 41.1501 }, camera, size)).toBe(camera);
+    expect(followPin(porto, null, WHOLE_WORLD, size)).toEqual(closeOn(porto));
   });
+
+  test('a tap in the pin picker comes closer only from far out', () => {
+    const camera = closeOn(lisbon);
+    expect(homeInOn(project(lisbon), WHOLE_WORLD)).toEqual({ ...project(lisbon), zoom: 4 });
+    expect(homeInOn(project(lisbon), camera)).toBe(camera);
+  });
+});
+
+test.each([
+  ['Madrid', 40.4, -3.7, true],
+  ['Tokyo', 35.7, 139.7, true],
+  ['São Paulo', -23.5, -46.6, true],
+  ['the Atlantic', 30, -40, false],
+  ['the Mediterranean', 35, 18, false],
+])('the dotted continents know %s', (_, lat, lng, isLand) => {
+  const { x, y } = project({ lat, lng });
+  expect(landAlong(y).some(([west, east]) => west < x && x < east)).toBe(isLand);
 });
 
 describe('distances on the map', () => {

@@ -58,11 +58,17 @@ export function MapSurface({ size, start, children, still, onTap, buttons, cover
 
   useEffect(() => (surface.current ? takeOverWheel(surface.current, zoomBy) : undefined), [zoomBy]);
 
+  // The UI thread hears of a move a moment later, and a second move in that moment must build on the first.
+  const asked = useRef<Camera>(null);
+  useEffect(() => void (asked.current = null), [camera]);
+
   useImperativeHandle(ref, () => ({
     move(aim) {
-      const from = heading();
+      const from = asked.current ?? heading();
       const target = aim({ camera: from, size });
+      if (target === from) return;
       const to = { ...target, x: nearestCopy(target.x, from.x) };
+      asked.current = to;
       scheduleOnUI(glide, to, isShortFlight(from, to, size) ? FLIGHT_MS : 0);
     },
   }));

@@ -10,7 +10,7 @@ import type { LatLng } from '@/lib/base/types';
 import { nearestCopy, project, unproject, type Point } from '@/lib/map/camera';
 import { formatCoordinates, parseCoordinates, roundPin } from '@/lib/map/coordinates';
 import { readLastPin } from '@/lib/map/pins';
-import { closeOn, keepInView, overDistrict, WHOLE_WORLD } from '@/lib/map/views';
+import { closeOn, followPin, homeInOn, overDistrict, WHOLE_WORLD } from '@/lib/map/views';
 import { useFix } from '@/stores/positionStore';
 import { alpha, radius, space, themedStyles } from '@/theme';
 import type { MapHandle } from './MapSurface';
@@ -39,7 +39,12 @@ export function PinPicker({ pin, onChange, near }: Props) {
     setTyped({ text: '', finished: false });
     onChange(roundPin(chosen));
   }
-  const drop = (point: Point) => place(unproject(point));
+
+  function drop(point: Point) {
+    place(unproject(point));
+    map.current?.move(({ camera }) => homeInOn(point, camera));
+  }
+
   const [locate, locating] = useLocate((fix) => {
     place(fix);
     map.current?.move(() => closeOn(fix));
@@ -54,9 +59,11 @@ export function PinPicker({ pin, onChange, near }: Props) {
   }
 
   const { lat, lng } = pin ?? {};
+  const before = useRef(pin);
   useEffect(() => {
-    if (lat === undefined || lng === undefined) return;
-    map.current?.move(({ camera, size }) => keepInView({ lat, lng }, camera, size));
+    const now = lat === undefined || lng === undefined ? null : { lat, lng };
+    if (now) map.current?.move(({ camera, size }) => followPin(now, before.current, camera, size));
+    before.current = now;
   }, [lat, lng]);
 
   const read = parseCoordinates(typed.text);

@@ -96,7 +96,7 @@ export function PlacesMap({ summaries, lastPin, listId, placeId }: Props) {
           covered={covered}
           style={styles.fill}
         >
-          {(frame) => <Markers {...frame} pins={pins} selectedId={selectedId} onPress={open} />}
+          {(frame) => <Markers {...frame} pins={pins} selected={selected} onPress={open} />}
         </MapView>
         <View style={styles.filters}>
           <MapFilters filter={filter} onChange={changeFilter} />

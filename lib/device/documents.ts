@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { documentBytes } from './documentBytes';
+import { discardPickedCopies, documentBytes } from './pickedCopies';
 
 export interface PickedDocument {
   name: string;
@@ -10,6 +10,7 @@ export interface PickedDocument {
 
 /** Empty if the user backs out. Any file can be chosen, since phones disagree on the types of KMZ and zip files. */
 export async function pickDocuments({ multiple = false } = {}): Promise<PickedDocument[]> {
+  discardPickedCopies();
   const { assets } = await getDocumentAsync({ multiple, base64: false });
   return (assets ?? []).map((asset) => ({ name: asset.name, size: asset.size ?? 0, read: () => documentBytes(asset) }));
 }

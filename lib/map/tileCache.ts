@@ -10,6 +10,7 @@ export interface TileCache {
   load(url: string): Promise<string>;
   /** For a file that turned out to be no picture, such as a hotel network's sign-in page. */
   forget(url: string): void;
+  clear(): void;
 }
 
 /** Keeps tiles for a week before asking again, and for as long after as asking fails. The least recently seen go first. */
@@ -58,5 +59,6 @@ export function createTileCache(folder: TileFolder, now: () => Instant, mostByte
       return folder.uri(name);
     },
     forget: (url) => remove(derivedId(url)),
+    clear: () => [...saved.keys()].forEach(remove),
   };
 }

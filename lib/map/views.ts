@@ -25,6 +25,7 @@ export interface Insets {
 
 export const STREET_ZOOM = 16;
 const DISTRICT_ZOOM = 14;
+const HOMING_LEVELS = 2.5;
 const FIT_MARGIN = 64;
 const NEIGHBOURS_SHOWN = 6;
 
@@ -34,9 +35,16 @@ export const closeOn = (pin: LatLng): Camera => ({ ...project(pin), zoom: STREET
 
 export const overDistrict = (pin: LatLng): Camera => ({ ...project(pin), zoom: DISTRICT_ZOOM });
 
-/** Stays put if the user can already see the pin among its surroundings. */
-export const keepInView = (pin: LatLng, camera: Camera, size: Size): Camera =>
-  camera.zoom > WHOLE_WORLD.zoom && isInView(project(pin), camera, size, 0) ? camera : closeOn(pin);
+/** A tap from far out is only a rough aim, so the map comes closer for the next one. */
+export const homeInOn = (point: Point, camera: Camera): Camera =>
+  camera.zoom < DISTRICT_ZOOM ? { ...point, zoom: Math.min(STREET_ZOOM, camera.zoom + HOMING_LEVELS) } : camera;
+
+/** For a pin that moved by itself, as it does with the fix. The map goes after it, unless the user was looking elsewhere. */
+export function followPin(pin: LatLng, before: LatLng | null, camera: Camera, size: Size): Camera {
+  const shows = (spot: LatLng) => isInView(project(spot), camera, size, 0);
+  if (camera.zoom <= WHOLE_WORLD.zoom) return closeOn(pin);
+  return shows(pin) || (before && !shows(before)) ? camera : closeOn(pin);
+}
 
 /** The shortest stretch of longitude that holds every point, which may cross the antimeridian. */
 function eastWestSpan(points: readonly Point[]): [west: number, east: number] {
