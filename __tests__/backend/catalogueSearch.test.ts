@@ -61,6 +61,8 @@ test.each([
   ['teh red lion', 'The Red Lion'],
   ['redlion', 'The Red Lion'],
   ['peruvian', 'Salt & Lime'],
+  ['peruvian food', 'Salt & Lime'],
+  ['the salt and lime', 'Salt & Lime'],
   ['perubian', 'Salt & Lime'],
   ['寿司', '回転寿司まつば'],
   ['らーめん', 'ラーメン横丁'],
@@ -74,6 +76,7 @@ test.each([
 
 test('a name is found on the other side of the world, with a typo, and with no position', async () => {
   expect(namesOf(await search('quilfeather'))).toEqual(['Quillfeather Rooms']);
+  expect(namesOf(await search('quill feather'))[0]).toBe('Quillfeather Rooms');
   expect(namesOf(await search('quillf', null))[0]).toBe('Quillfeather Rooms');
 });
 

@@ -2,6 +2,7 @@ import type { LatLng, PlaceFacts } from '@/lib/base/types';
 import { needRemote, rpc } from '@/lib/remote/calls';
 import type { Services } from '@/lib/services';
 import type { Candidate } from './ranking';
+import { essentialWords } from './searchWords';
 
 const hundredths = (degrees: number) => Math.round(degrees * 100) / 100;
 
@@ -16,7 +17,8 @@ export const fetchCandidates = async (
   words: string[],
   near: LatLng | null,
   signal?: AbortSignal,
-): Promise<Candidate[]> => rpc(needRemote(services), 'search_places', { words, ...whereabouts(near) }, signal);
+): Promise<Candidate[]> =>
+  rpc(needRemote(services), 'search_places', { words: essentialWords(words), ...whereabouts(near) }, signal);
 
 /** For `nearestFirst` to put in order. */
 export const fetchAround = async (services: Services, near: LatLng, signal?: AbortSignal): Promise<PlaceFacts[]> =>

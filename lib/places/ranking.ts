@@ -1,5 +1,6 @@
 import type { LatLng, PlaceFacts } from '@/lib/base/types';
 import { metresTo } from './distance';
+import { essentialWords } from './searchWords';
 
 /** A catalogue place, with the folded words of its names and of its cuisines. */
 export interface Candidate {
@@ -48,7 +49,8 @@ function matchCost({ nameWords, kindWords }: Candidate, typed: string[]): number
   const [name, letters] = [names.join(''), typed.join('')];
   if (name.startsWith(letters)) return name === letters ? COSTS.wholeName : COSTS.startOfName;
 
-  const missingFrom = (words: string[]) => typed.filter((start) => !words.some((word) => word.startsWith(start)));
+  const essential = essentialWords(typed);
+  const missingFrom = (words: string[]) => essential.filter((start) => !words.some((word) => word.startsWith(start)));
   if (missingFrom(names).length === 0) return COSTS.wordsOfName;
   const words = [...names, ...kindWords.split(' ')];
   const missing = missingFrom(words);

@@ -4,6 +4,8 @@ import { clip, fold } from '@/lib/base/text';
 const LONGEST_WORD = 12;
 const LONGEST_QUERY = 100;
 const MOST_WORDS = 12;
+const FILLERS = ['the', 'and'];
+const LAST_FILLERS = ['and', 'food', 'shop', 'place'];
 const KATAKANA = /[ァ-ヶ]/g;
 const KATAKANA_TO_HIRAGANA = -0x60;
 // Thai, Lao, Burmese, Khmer, Japanese, Chinese and Korean names run their words together.
@@ -21,6 +23,14 @@ export function wordsOf(text: string): string[] {
 
 /** What someone typed, as the catalogue compares it: "Joe’s CAFÉ" is `joes` and `cafe`. */
 export const typedWords = (text: string): string[] => wordsOf(clip(fold(text), LONGEST_QUERY)).slice(0, MOST_WORDS);
+
+/** Without the words that people add and a name may lack: "the Coach and Horses", "Thai food", "coffee shop". */
+export function essentialWords(typed: string[]): string[] {
+  const essential = typed.filter(
+    (word, index) => !(index === typed.length - 1 ? LAST_FILLERS : FILLERS).includes(word),
+  );
+  return essential.length > 0 ? essential : typed;
+}
 
 /** The words that a text is found by. Where a script has no spaces, a word may begin at any letter. */
 export function findableWords(text: string): string[] {

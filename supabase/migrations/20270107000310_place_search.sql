@@ -105,6 +105,8 @@ begin
     with_typo := coalesce(with_typo && forms, forms);
   end loop;
   if as_typed is null then return '[]'; end if;
+  -- "sweet green" may be one word on the sign.
+  as_typed := as_typed || private.any_key(array[letters]);
 
   exact := private.nearest_with_keys(as_typed, near_lat, near_lng, 20);
   if cardinality(exact) < 20 and length(letters) >= 4 then
