@@ -9,7 +9,6 @@ import {
   unsentRecommendations,
   type Delivery,
 } from '@/lib/inbox/sending';
-import { ensureStarterList } from '@/lib/lists/lists';
 import { follow } from '@/lib/people/follows';
 import { ownPlace } from '@/lib/places/records';
 import type { Services } from '@/lib/services';
@@ -25,7 +24,6 @@ export async function newDiner(who: string | AccountDevice) {
   const account = await (typeof who === 'string'
     ? signUpDevice({ displayName: who, fetch })
     : anotherDevice(who, { fetch }));
-  await account.services.db.write(ensureStarterList);
   return { ...account.services, id: account.person.id, person: account.person, account, network };
 }
 

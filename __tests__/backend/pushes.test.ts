@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { signedOutDevice, signInDevice } from '@/dev/accounts';
+import { exportZips, restoreZips } from '@/dev/archives';
 import { startFakePushSender } from '@/dev/fakePush';
 import { localSupabase } from '@/dev/localSupabase';
 import { outboxOf, settlePushes } from '@/dev/pushOutbox';
@@ -127,6 +128,18 @@ describe('what is sent', () => {
     await syncOnce(oldPhone);
 
     expect((await theo.remote.from('reviews').select('id')).data).toEqual([{ id: earlier.id }]);
+    expect(await takeKinds(theo)).toEqual([]);
+  });
+
+  test('a restored archive notifies nobody', async () => {
+    const [mara, theo] = await quietFriends('Mara', 'Theo');
+    const lostPhone = await newDiner(mara.account);
+    await writeMeal(lostPhone, { audience: 'followers' });
+
+    await restoreZips(mara, await exportZips(lostPhone));
+    await syncOnce(mara);
+
+    expect((await mara.remote.from('reviews').select('published')).data).toEqual([{ published: true }]);
     expect(await takeKinds(theo)).toEqual([]);
   });
 

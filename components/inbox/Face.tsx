@@ -12,7 +12,7 @@ export function Face({ person, unread }: Props) {
   return (
     <View>
       <Avatar person={person} />
-      {unread && <UnreadDot />}
+      {unread && <UnreadDot on="disc" />}
     </View>
   );
 }

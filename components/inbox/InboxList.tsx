@@ -1,6 +1,7 @@
-import { router } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { router, useScrollToTop } from 'expo-router';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlatList } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Failure } from '@/components/ui/Failure';
 import { Notice } from '@/components/ui/Notice';
@@ -23,6 +24,8 @@ export function InboxList({ inbox, refresh, inView }: Props) {
   const { t } = useTranslation();
   const blocks = useMemo(() => (inbox.data ? inboxBlocks(inbox.data) : []), [inbox.data]);
   const noteSeen = useReadOnLeaving(blocks, inView);
+  const list = useRef<FlatList<Block>>(null);
+  useScrollToTop(list);
   const hasNews = blocks.length > 0;
 
   useEffect(() => {
@@ -46,6 +49,7 @@ export function InboxList({ inbox, refresh, inView }: Props) {
 
   return (
     <PagedList
+      ref={list}
       data={blocks}
       renderItem={drawBlock}
       initialNumToRender={4}

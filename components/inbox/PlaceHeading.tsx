@@ -26,7 +26,7 @@ export function PlaceHeading({ lead, name, category, cover, verdict, details, co
     <View style={styles.heading}>
       <View>
         <Thumbnail photo={cover} icon={placeIcon(category)} color="highlight" size={compact || narrow ? 64 : 76} />
-        {unread && <UnreadDot />}
+        {unread && <UnreadDot on="square" />}
       </View>
       <View style={styles.words}>
         <Txt variant="caption" numberOfLines={3}>

@@ -2,22 +2,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, themedStyles } from '@/theme';
 
-/** It sits on the corner of the picture beside it. */
-export function UnreadDot() {
+interface Props {
+  /** The shape of the picture whose edge it sits on. */
+  on: 'disc' | 'square';
+}
+
+export function UnreadDot({ on }: Props) {
   const { t } = useTranslation();
-  return <View accessible role="img" aria-label={t('inbox.unread')} style={useStyles().dot} />;
+  const styles = useStyles();
+  return <View accessible role="img" aria-label={t('inbox.unread')} style={[styles.dot, styles[on]]} />;
 }
 
 const useStyles = themedStyles((c) => ({
   dot: {
     position: 'absolute',
-    top: -3,
-    left: -3,
-    width: 16,
-    height: 16,
+    width: 15,
+    height: 15,
     borderRadius: radius.round,
-    borderWidth: 3,
+    borderWidth: 2,
     borderColor: c.panel,
     backgroundColor: c.highlight,
   },
+  disc: { top: -2, left: -2 },
+  square: { top: -5, left: -5 },
 }));
