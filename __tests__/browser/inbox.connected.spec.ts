@@ -7,14 +7,7 @@ import { follow } from '@/lib/people/follows';
 import { syncOnce } from '@/lib/sync/run';
 import { button, expect, expectAccessible, sheet, tap, test, text } from './support/app';
 import { inboxTab, pageOf } from './support/inbox';
-
-async function pullDown(page) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 200, y: 90 }] });
-  for (let y = 110; y < 330; y += 20)
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 200, y }] });
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
+import { fingers } from './support/photos';
 
 test('check 12: with the reaction notification off, a reaction fills the Inbox and sends no push', async ({
   newPhone,
@@ -78,7 +71,7 @@ test('the dot counts what is new, seeing reads it, and the Inbox pages and refre
   await expect(inboxTab(page)).toHaveAccessibleName(/Inbox, 2[34] unread/);
 
   await inboxTab(page).click();
-  await tap(page, /^Follow June back/);
+  await tap(page, 'Follow back June');
   await expect(button(page, /^Following June/)).toBeVisible();
   await tap(page, /^Show more recommendations/);
   await expect(async () => {
@@ -91,8 +84,11 @@ test('the dot counts what is new, seeing reads it, and the Inbox pages and refre
   await inboxTab(page).click();
   await expect(page.getByRole('heading', { name: 'Recommendations' })).toBeInViewport({ ratio: 1 });
   await sendPlaces(mara, [theo], [inventPlace(mara, 'A latecomer')]);
+  const finger = await fingers(page);
   await expect(async () => {
-    await pullDown(page);
+    await finger.press({ x: 200, y: 90 });
+    await finger.slide({ x: 200, y: 330 });
+    await finger.lift();
     await expect(text(page, 'A latecomer')).toBeVisible({ timeout: 2000 });
   }).toPass({ timeout: 15_000 });
   await expect(text(page, '1 new')).toBeVisible();

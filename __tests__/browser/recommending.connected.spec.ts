@@ -50,7 +50,6 @@ test('check 11: a place recommended from its page goes from the Inbox into "To t
   await expect(text(his, 'Not yours to pass on')).toBeVisible();
   await tap(his, 'OK');
   await tap(his, 'Log a meal here');
-  await tap(his, 'Next');
   await fillDetails(his, { verdict: 'Disappointment', dish: 'Cold pho' });
   await tap(his, 'Save');
   await expect(text(his, 'Tell Mara how it was?')).toBeVisible();

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tap } from '@/components/ui/Tap';
@@ -19,6 +20,7 @@ import { useFix } from '@/stores/positionStore';
 import { openCard } from './cardActions';
 import { CardFooter } from './CardFooter';
 import { PlaceHeading } from './PlaceHeading';
+import { SenderButton } from './SenderButton';
 import { Voice } from './Voice';
 
 interface Props {
@@ -51,23 +53,26 @@ export function RecommendationCard({ card, glowing }: Props) {
   const voices = withoutRepeats(recommendations);
   const [newest] = voices;
   const alone = voices.length === 1;
+  const wordless = alone && !newest.message && !newest.dish && !newest.review;
 
   return (
     <Card glowing={glowing ? 'highlight' : undefined}>
-      <Tap onPress={open}>
-        <PlaceHeading
-          lead={dotted(sendersInWords(recommendations), timeAgo(newest.createdAt, now.getTime()))}
-          name={place.name}
-          category={place.category}
-          cover={recommendations.find(({ review }) => review?.cover)?.review?.cover ?? null}
-          verdict={alone ? newest.verdict : null}
-          details={dotted(distanceLabel(place, fix) ?? place.address, hoursInWords(place, now))}
-          unread={recommendations.some(({ read }) => !read)}
-        />
-      </Tap>
-      {voices.slice(0, heard).map((voice) => (
-        <Voice key={voice.id} recommendation={voice} named={!alone} />
-      ))}
+      <View style={styles.top}>
+        <Tap onPress={open} style={styles.place}>
+          <PlaceHeading
+            lead={dotted(sendersInWords(recommendations), timeAgo(newest.createdAt, now.getTime()))}
+            name={place.name}
+            category={place.category}
+            cover={recommendations.find(({ review }) => review?.cover)?.review?.cover ?? null}
+            verdict={alone ? newest.verdict : null}
+            details={dotted(distanceLabel(place, fix) ?? place.address, hoursInWords(place, now))}
+            unread={recommendations.some(({ read }) => !read)}
+          />
+        </Tap>
+        {wordless && <SenderButton person={newest.from} />}
+      </View>
+      {!wordless &&
+        voices.slice(0, heard).map((voice) => <Voice key={voice.id} recommendation={voice} named={!alone} />)}
       {voices.length > heard && (
         <Button
           kind="plain"
@@ -79,3 +84,8 @@ export function RecommendationCard({ card, glowing }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center' },
+  place: { flex: 1 },
+});

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar } from '@/components/account/Avatar';
-import { openProfile } from '@/components/people/PersonRow';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
@@ -9,6 +7,7 @@ import { VerdictBadge } from '@/components/ui/VerdictBadge';
 import { openReview } from '@/hooks/openReview';
 import type { Recommendation } from '@/lib/inbox/items';
 import { radius, sizes, space, themedStyles } from '@/theme';
+import { SenderButton } from './SenderButton';
 
 interface Props {
   recommendation: Recommendation;
@@ -20,12 +19,7 @@ interface Props {
 export function Voice({ recommendation: { from, message, verdict, dish, review }, named }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-
-  function caption() {
-    if (dish) return t('inbox.card.had', { dish });
-    if (review) return t('inbox.card.theirReview');
-    return message ? null : t('people.handle', { handle: from.handle });
-  }
+  const caption = dish ? t('inbox.card.had', { dish }) : review && t('inbox.card.theirReview');
 
   const words = (
     <View style={styles.words}>
@@ -38,19 +32,13 @@ export function Voice({ recommendation: { from, message, verdict, dish, review }
         </View>
       )}
       {message ? <Txt color="fgStrong">{t('inbox.card.quote', { message })}</Txt> : null}
-      {caption() && <Txt variant="caption">{caption()}</Txt>}
+      {caption && <Txt variant="caption">{caption}</Txt>}
     </View>
   );
 
   return (
     <View style={styles.well}>
-      <Tap
-        label={t('inbox.card.profile', { name: from.displayName })}
-        onPress={() => openProfile(from)}
-        style={styles.face}
-      >
-        <Avatar person={from} size={32} />
-      </Tap>
+      <SenderButton person={from} />
       {review ? (
         <Tap role="link" onPress={() => openReview(review.id)} style={styles.link}>
           {words}
@@ -72,7 +60,6 @@ const useStyles = themedStyles((c) => ({
     borderRadius: radius.field,
     backgroundColor: c.inset,
   },
-  face: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center' },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2 },
   words: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: 5 },
   sender: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.gap },
