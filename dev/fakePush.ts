@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 import type { PushKind, PushPayload, PushToken } from '@/supabase/functions/_shared/pushSender';
 import { localSupabase } from './localSupabase';
 
-export interface RecordedPush {
+interface RecordedPush {
   userId: string;
   kind: PushKind;
   payload: PushPayload;
@@ -12,7 +12,7 @@ export interface RecordedPush {
 
 type Call = ({ call: 'send' } & RecordedPush) | { call: 'register'; token: PushToken };
 
-export interface FakePushSender {
+interface FakePushSender {
   /** `fail` answers 503, and `hang` never answers. */
   mode: 'deliver' | 'fail' | 'hang';
   sent: RecordedPush[];

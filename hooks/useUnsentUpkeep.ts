@@ -31,7 +31,9 @@ export function useUnsentUpkeep<T>(queue: UnsentQueue<T>): void {
 
     send();
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && send());
-    const stopWatchingQueue = services().db.onChange((changes) => changes.get('unsentActions')?.size && send());
+    const stopWatchingQueue = services().db.onChange(
+      (changes) => changes.get('unsentActions')?.has(queue.kind) && send(),
+    );
     const stopWatchingConnection = useConnectionStore.subscribe(
       (now, before) => now.online && !before.online && send(),
     );

@@ -10,13 +10,13 @@ import { services } from '@/lib/boot/services';
 import { markAllRead } from '@/lib/inbox/marks';
 import { unreadInWords } from '@/lib/inbox/wording';
 import { InboxList } from './InboxList';
+import { RefreshButton } from './RefreshButton';
 
 export function InboxPage() {
   const { t } = useTranslation();
   const view = useInbox();
   const { inbox, refresh } = view;
   const unread = useUnreadCount();
-  const [reload, reloading] = useAction(refresh.reload);
   const [readAll] = useAction(() => markAllRead(services()));
 
   return (
@@ -25,7 +25,7 @@ export function InboxPage() {
       caption={unreadInWords(unread) ?? (inbox.data?.fetched ? t('inbox.nothingNew') : undefined)}
       actions={
         <>
-          <IconButton icon="refresh" label={t('common.refresh')} busy={reloading} onPress={reload} />
+          <RefreshButton onRefresh={refresh.reload} />
           <IconButton icon="checkmark-done" label={t('inbox.markAllRead')} disabled={unread === 0} onPress={readAll} />
         </>
       }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -44,7 +44,10 @@ function hoursInWords(place: Place, now: Date): string | null {
   return open ? t('inbox.card.openNow') : label;
 }
 
-export function RecommendationCard({ card, glowing }: Props) {
+// Each refresh reads every card afresh, and most have not changed.
+const saysTheSame = (before: Props, after: Props) => JSON.stringify(before) === JSON.stringify(after);
+
+export const RecommendationCard = memo(function RecommendationCard({ card, glowing }: Props) {
   const { place, recommendations } = card;
   const now = useNow();
   const fix = useFix();
@@ -83,7 +86,7 @@ export function RecommendationCard({ card, glowing }: Props) {
       <CardFooter card={card} />
     </Card>
   );
-}
+}, saysTheSame);
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center' },

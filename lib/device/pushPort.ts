@@ -7,7 +7,7 @@ export interface PushToken {
   value: string;
 }
 
-export interface PushListeners {
+interface PushListeners {
   /** A push came while the app was in front. */
   onArrival(): void;
   /** Also for the tap that launched the app. */

@@ -6,7 +6,7 @@ import { defineUnsent } from './unsent';
 const COLUMNS = { friendPost: 'friend_post', newFollower: 'new_follower', reaction: 'reaction' } as const;
 
 export type PrefName = keyof typeof COLUMNS;
-export type NotificationPrefs = Record<PrefName, boolean>;
+type NotificationPrefs = Record<PrefName, boolean>;
 
 export const PREF_NAMES = Object.keys(COLUMNS) as PrefName[];
 

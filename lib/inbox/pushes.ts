@@ -35,7 +35,7 @@ export const unregisterPush = (services: Services): Promise<void> => inTurn(() =
 
 const SCREENS = { friendPost: 'review', reaction: 'review', follower: 'person', recommendation: 'inbox' } as const;
 
-export interface PushSubject {
+interface PushSubject {
   screen: (typeof SCREENS)[keyof typeof SCREENS];
   id: string;
 }

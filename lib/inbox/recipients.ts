@@ -17,7 +17,7 @@ export interface Recipient extends Friend {
   tipped: boolean;
 }
 
-export const RECIPIENT_TABLES = ['friends', 'sentPlaces', 'unsentActions'] as const;
+export const RECIPIENT_TABLES = ['friends', 'sentPlaces'] as const;
 
 const latest = (sends: readonly SentPlace[]) => Math.max(0, ...sends.map(({ sentAt }) => sentAt));
 
@@ -42,7 +42,7 @@ export async function readRecipients(db: Reader, accountId: string | null, place
     const had = {
       places: new Set(repeats.map(({ placeId }) => placeId)).size,
       at: latest(repeats),
-      waiting: repeats.some((send) => waiting.includes(send)),
+      waiting: repeats.every((send) => waiting.includes(send)),
     };
     return { ...friend, lastSentAt: latest(sends), had: had.places > 0 ? had : null, tipped: tipsters.has(friend.id) };
   });

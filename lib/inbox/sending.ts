@@ -15,7 +15,7 @@ import { defineUnsent } from './unsent';
 export const MOST_FRIENDS = 20;
 export const MOST_PLACES = 20;
 
-export interface OwnVerdict {
+interface OwnVerdict {
   id: string;
   verdict: Verdict;
   dish: string;
@@ -37,7 +37,7 @@ export interface Outgoing {
   queuedAt: Instant;
 }
 
-export type RefusalReason = 'notFriends' | 'privatePlace' | 'tooManyWaiting' | 'invalid';
+type RefusalReason = 'notFriends' | 'privatePlace' | 'tooManyWaiting' | 'invalid';
 
 export interface Delivery {
   id: string;

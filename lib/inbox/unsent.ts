@@ -4,6 +4,8 @@ import type { Services } from '@/lib/services';
 
 /** Social actions of one kind that wait for the server. Each is sent only as the account that took it. */
 export interface UnsentQueue<T> {
+  /** The change event names it when an action is added. */
+  kind: string;
   /** Replaces what was waiting about the same subject. */
   add(tx: Transaction, subject: string, action: T): Promise<void>;
   /** Oldest first. A refresh lays these over what the server said. */
@@ -49,6 +51,7 @@ export function defineUnsent<T>(kind: string, send: (services: Services, action:
   }
 
   return {
+    kind,
     async add(tx, subject, action) {
       await tx.run('INSERT OR REPLACE INTO unsentActions (ownerId, kind, subject, action) VALUES (?, ?, ?, ?)', [
         tx.identity.accountId,
@@ -56,7 +59,7 @@ export function defineUnsent<T>(kind: string, send: (services: Services, action:
         subject,
         JSON.stringify(action),
       ]);
-      tx.touch('unsentActions', [subject]);
+      tx.touch('unsentActions', [kind]);
     },
     async read(db, ownerId) {
       const rows = await db.all<Waiting>(`SELECT action ${OF_KIND} ORDER BY turn`, [ownerId, kind]);

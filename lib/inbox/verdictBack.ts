@@ -5,7 +5,7 @@ import type { Services } from '@/lib/services';
 import { isSomeoneElses, readRecipients } from './recipients';
 import { readOffer, type Offer } from './sending';
 
-export interface VerdictBack {
+interface VerdictBack {
   offer: Offer;
   to: Person[];
 }
