@@ -6,7 +6,7 @@ import { Txt } from '@/components/ui/Txt';
 import { VerdictBadge } from '@/components/ui/VerdictBadge';
 import { openReview } from '@/hooks/openReview';
 import type { Recommendation } from '@/lib/inbox/items';
-import { radius, sizes, space, themedStyles } from '@/theme';
+import { radius, space, themedStyles } from '@/theme';
 import { SenderButton } from './SenderButton';
 
 interface Props {
