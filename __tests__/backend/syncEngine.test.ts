@@ -70,6 +70,23 @@ test.each(['sync_push', '/storage/'])('it tries again by itself after %s is refu
   expect(await picturesOn(b, id)).toEqual(['one']);
 });
 
+test('it stops saying offline as soon as a cut upload is under way again', async () => {
+  const a = await openPhone();
+  await writeMeal(a, { photos: ['one'] });
+  let carryOn;
+  const held = new Promise((resolve) => (carryOn = resolve));
+  a.network.once('/storage/', unreachable);
+  a.network.once('/storage/', (pass) => held.then(() => pass()));
+  const engine = launch(a);
+  await engine.until(({ obstacle }) => obstacle === 'offline');
+
+  await engine.until(({ obstacle, photosToUpload }) => !obstacle && photosToUpload === 1);
+
+  carryOn();
+  await engine.until(isSettled);
+  expect(await a.db.all('SELECT uploadState FROM photos')).toEqual([{ uploadState: 'uploaded' }]);
+});
+
 test('pull-to-refresh ends once the other phone’s edit is here, and never throws', async () => {
   const [a, b] = await twoPhones();
   const engine = launch(a);

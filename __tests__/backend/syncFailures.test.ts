@@ -134,6 +134,7 @@ test('a photo that is too large, or whose file is gone, fails at once and the ot
   await sync(a);
 
   expect((await photosOn(a, id)).map(({ uploadState }) => uploadState)).toEqual(['failed', 'failed', 'uploaded']);
+  expect(await failuresOf(a)).toMatchObject([{ reviewId: id, reason: 'photo' }]);
 });
 
 test('batches shrink until they fit the time limit', async () => {

@@ -1,4 +1,3 @@
-import { serverSql } from '@/dev/serverSql';
 import { editMeal, editNote, labelledPicture, writeMeal } from '@/dev/sync/meals';
 import { answerWith, loseReply, unreachable } from '@/dev/sync/network';
 import { objectsOf } from '@/dev/sync/serverJournal';
@@ -116,6 +115,20 @@ test('once an edited picture is uploaded, no earlier version stays on the server
 
   expect(await objectsOf(a)).toEqual([expect.stringContaining(pictureId), expect.stringContaining(pictureId)]);
   expect(await picturesOn(b, id)).toEqual(['after']);
+});
+
+test('followers lose the earlier picture at once, while the edited one is still to be uploaded', async () => {
+  const [a, friend] = [await openPhone(), await openPhone()];
+  const { id } = await writeMeal(a, { photos: ['before'] });
+  await sync(a);
+  await follow(friend, a.account.person);
+  const [earlier] = await photosOn(a, id);
+  await fetchPicture(friend, earlier, 'small');
+
+  await editMeal(a, id, { type: 'replacePicture', id: earlier.id, pictureId: await labelledPicture(a, 'after') });
+  await syncRows(openLink(a)!);
+
+  await expect(fetchPicture(friend, earlier, 'full')).rejects.toThrow();
 });
 
 test.each(['erase', 'reorder'])(

@@ -36,7 +36,16 @@ export function SyncStatusCard() {
   const { progress, ...headline } = describeSync(report, { uploaded, downloaded }, now);
   const { failures } = report;
   const unlisted = failures.length - FAILURES_SHOWN;
-  const syncButton = <IconButton bare icon="refresh" label={t('sync.syncNow')} busy={retrying} onPress={retry} />;
+  const syncButton = (
+    <IconButton
+      bare
+      icon="refresh"
+      label={t('sync.syncNow')}
+      busy={retrying}
+      onPress={retry}
+      style={styles.syncButton}
+    />
+  );
   return (
     <Card flush>
       <Row {...headline} action={failures.length === 0 && syncButton} />
@@ -66,5 +75,6 @@ export function SyncStatusCard() {
 }
 
 const styles = StyleSheet.create({
+  syncButton: { marginRight: -10 },
   foot: { paddingHorizontal: 14, paddingBottom: 14, gap: space.gap },
 });

@@ -1,8 +1,9 @@
 import { chunk } from '@/lib/base/collections';
 import { Cancelled, throwIfCancelled, UserError } from '@/lib/base/errors';
 import type { PhotoRef, PhotoSize } from '@/lib/base/types';
+import { readById } from '@/lib/db/table';
 import { cacheFriendPicture, friendPicturePath } from '@/lib/photos/friendPictures';
-import { picturePath } from '@/lib/photos/pictures';
+import { picturePath, picturesTable } from '@/lib/photos/pictures';
 import { isRefusal, needRemote } from '@/lib/remote/calls';
 import { downloadObject } from '@/lib/remote/objects';
 import type { Services } from '@/lib/services';
@@ -38,7 +39,7 @@ async function keepOwnPicture(services: Services, pictureId: string, remoteKey: 
   await once(services, path, async () => {
     if (!(await files.exists(path))) await files.write(path, await download(services, remoteKey, size));
     const [from, to] = size === 'small' ? ['remote', 'preview'] : ['preview', 'ready'];
-    const picture = await db.first<{ state: string }>('SELECT state FROM pictures WHERE id = ?', [pictureId]);
+    const picture = await readById(db, picturesTable, pictureId);
     // The photo was deleted, or the phone erased, while the file was on its way.
     if (!picture) return files.remove([path]);
     if (picture.state !== from) return;
@@ -51,7 +52,7 @@ async function keepOwnPicture(services: Services, pictureId: string, remoteKey: 
 
 /** The relative path of anyone's photo, downloaded first if it is not on this phone. */
 export async function fetchPicture(services: Services, photo: PhotoRef, size: PhotoSize): Promise<string> {
-  const { files, identity } = services;
+  const { db, files, identity } = services;
   const { pictureId, remoteKey } = photo;
   const ownPath = picturePath(pictureId, size);
   if (!remoteKey || !identity.accountId) {
@@ -60,7 +61,8 @@ export async function fetchPicture(services: Services, photo: PhotoRef, size: Ph
   }
 
   const [owner] = remoteKey.split('/');
-  if (owner === identity.accountId) {
+  // The Inbox can show the user's own photo before its row has been pulled. Until then it is cached like a friend's.
+  if (owner === identity.accountId && (await readById(db, picturesTable, pictureId))) {
     await keepOwnPicture(services, pictureId, remoteKey, size);
     return ownPath;
   }

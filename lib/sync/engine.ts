@@ -12,13 +12,18 @@ import { KINDS } from './wire';
 
 /** Lets a burst of edits go as one push. */
 const SETTLE_MS = 300;
-const REPORT_EVERY_MS = 200;
 // Nothing tells the app that a phone's network is back, so while offline it keeps asking.
 const LONGEST_OFFLINE_WAIT_MS = 20_000;
 
+/** Counting a large backlog must not take the time that sending it needs. */
+const restAfterReport = (tookMs: number) => Math.min(5_000, Math.max(200, 3 * tookMs));
+
+type Stage = 'rows' | 'uploads' | 'downloads';
+type Obstacle = 'offline' | 'trouble';
+
 export interface SyncReport extends SyncStatus {
   /** Why the last try stopped, if it did. Sync tries again by itself. */
-  obstacle: 'offline' | 'trouble' | null;
+  obstacle: Obstacle | null;
   lastSyncedAt: Instant | null;
 }
 
@@ -31,30 +36,40 @@ export interface Engine {
 /** Keeps the signed-in account in sync: now, after each change, when the network returns and when a wait is over. */
 export function startSync(services: Services, onReport: (report: SyncReport) => void): Engine {
   const device = deviceSync(services);
-  const obstacles = new Map<string, SyncReport['obstacle']>();
-  const running = new Set<string>();
+  const obstacles = new Map<Stage, Obstacle>();
+  const running = new Set<Stage>();
   let lastSyncedAt: Instant | null = null;
   let setbacks = 0;
+  let reachable = true;
   let stopped = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let settleTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function obstacleFor({ unsentRows, photosToUpload }: SyncStatus): Obstacle | null {
+    // A stage that is under way again is past whatever stopped it last time.
+    const holding = (name: Stage) => (running.has(name) && reachable ? undefined : obstacles.get(name));
+    const refused = device.queue.nextRetryIn() < Infinity ? 'trouble' : undefined;
+    return (
+      holding('rows') ??
+      (unsentRows + photosToUpload > 0 ? (holding('uploads') ?? refused) : holding('downloads')) ??
+      null
+    );
+  }
+
   const report = coalesce(async () => {
     const status = await readSyncStatus(services).catch(console.warn);
-    const obstacle =
-      obstacles.get('rows') ??
-      obstacles.get('uploads') ??
-      obstacles.get('downloads') ??
-      (device.queue.nextRetryIn() < Infinity ? 'trouble' : null);
-    if (status && !stopped) onReport({ ...status, obstacle, lastSyncedAt });
-  }, REPORT_EVERY_MS);
+    if (status && !stopped) onReport({ ...status, obstacle: obstacleFor(status), lastSyncedAt });
+  }, restAfterReport);
 
   function planRetry() {
     clearTimeout(retryTimer);
     if (obstacles.size === 0) setbacks = 0;
-    const offline = [...obstacles.values()].includes('offline');
-    const afterSetback = Math.min(waitAfter(setbacks + 1), offline ? LONGEST_OFFLINE_WAIT_MS : Infinity);
-    const wait = obstacles.size > 0 ? afterSetback : Math.max(waitAfter(1), device.queue.nextRetryIn());
+    const sendingStopped = obstacles.has('rows') || obstacles.has('uploads');
+    const wait = Math.min(
+      obstacles.size > 0 ? waitAfter(setbacks + 1) : Infinity,
+      [...obstacles.values()].includes('offline') ? LONGEST_OFFLINE_WAIT_MS : Infinity,
+      sendingStopped ? Infinity : Math.max(waitAfter(1), device.queue.nextRetryIn()),
+    );
     if (stopped || wait === Infinity) return;
     retryTimer = setTimeout(() => {
       setbacks++;
@@ -62,7 +77,7 @@ export function startSync(services: Services, onReport: (report: SyncReport) => 
     }, wait);
   }
 
-  const stage = (name: string, work: (link: Link) => Promise<void>) =>
+  const stage = (name: Stage, work: (link: Link) => Promise<void>) =>
     coalesce(async () => {
       const link = stopped ? null : openLink(services);
       if (!link) return;
@@ -102,7 +117,6 @@ export function startSync(services: Services, onReport: (report: SyncReport) => 
     else if (due.length > 0) await upload();
   }
 
-  let reachable = true;
   const subscriptions = [
     services.db.onChange((changes) => {
       if (!changes.has('pictures') && !KINDS.some((kind) => changes.has(kind))) return;

@@ -8,7 +8,7 @@ import { deviceSync } from './link';
 import type { QueueItem } from './queue';
 import { KINDS } from './wire';
 
-/** A change that waits for the user. */
+/** A meal, place, list or entry that waits for the user. A meal's photos count with the meal. */
 export interface Failure {
   kind: QueueItem['kind'];
   id: string;
@@ -57,7 +57,7 @@ async function readFailures(services: Services): Promise<Failure[]> {
     identity.accountId,
   ]);
   const queued = deviceSync(services).queue.failed();
-  const failures: Failure[] = [];
+  const failures = new Map<string, Failure>();
   for (const kind of [...KINDS, 'uploads'] as const) {
     const failed: Pick<QueueItem, 'id' | 'trouble'>[] =
       kind === 'uploads' ? uploads : queued.filter((item) => item.kind === kind);
@@ -68,9 +68,10 @@ async function readFailures(services: Services): Promise<Failure[]> {
       [anyOf(reasons.keys())],
     );
     for (const { id, name, reviewId } of subjects)
-      failures.push({ kind, id, reason: reasons.get(id) ?? 'photo', name: name ?? '', reviewId });
+      if (!failures.has(reviewId ?? id))
+        failures.set(reviewId ?? id, { kind, id, reason: reasons.get(id) ?? 'photo', name: name ?? '', reviewId });
   }
-  return failures;
+  return [...failures.values()];
 }
 
 /** A review is synced once its own row, its place, its photos' rows and their pictures are all on the server. */
