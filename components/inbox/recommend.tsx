@@ -13,6 +13,8 @@ import { takeRefusedMessage } from '@/stores/inboxStore';
 import { confirm, notify, openSheet, showError, snack } from '@/stores/promptStore';
 import { RecommendSheet } from './RecommendSheet';
 
+const SLOW_SEND_MS = 500;
+
 function sayWhyItWaits(error: unknown) {
   if (isTooFast(error)) void notify(t('inbox.send.tooFastTitle'), t('inbox.send.tooFast'));
   else snack(t(isUnreachable(error) ? 'inbox.send.waitsOffline' : 'inbox.send.waits'));
@@ -35,8 +37,11 @@ async function openRecommendSheet(title: string, offer: Offer, onlyTo?: string[]
   });
   if (outcome === 'findFriends') router.push('/people/find');
   if (outcome !== 'queued') return false;
-  snack(t('inbox.send.sending'));
-  unsentRecommendations.flush(services()).catch(sayWhyItWaits);
+  const slow = setTimeout(() => snack(t('inbox.send.sending')), SLOW_SEND_MS);
+  void unsentRecommendations
+    .flush(services())
+    .catch(sayWhyItWaits)
+    .finally(() => clearTimeout(slow));
   return true;
 }
 
