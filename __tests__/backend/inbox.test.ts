@@ -20,7 +20,8 @@ import { readUnreadCount } from '@/lib/inbox/sections';
 import { addWithTips, readRecommendedToMe } from '@/lib/inbox/tips';
 import { STARTER_LIST_ID } from '@/lib/lists/lists';
 import { tipInWords } from '@/lib/lists/wording';
-import { follow, unfollow } from '@/lib/people/follows';
+import { block, follow, unfollow } from '@/lib/people/follows';
+import { keepMatches } from '@/lib/people/suggestions';
 import { placeFrom } from '@/lib/places/records';
 import { rpc } from '@/lib/remote/calls';
 import { readPlaceSummaries } from '@/lib/reviews/placeSummaries';
@@ -180,6 +181,29 @@ test('toggling a follow or a reaction hides its item and brings back the same on
   await deleteReview(mara, meal.id);
   await syncOnce(mara);
   expect(await activity()).toMatchObject([{ kind: 'follower' }]);
+});
+
+test('blocking someone takes their items off the phone without waiting for a refresh', async () => {
+  const [mara, theo] = await newFriends('Mara', 'Theo');
+  await sendMany(mara, theo, 1);
+  expect(await freshUnread(theo)).toBe(2);
+
+  await block(theo, mara.person);
+
+  expect(await keptInbox(theo)).toMatchObject({ recommendation: { shown: [] }, follower: { shown: [] } });
+  expect(await readUnreadCount(theo.db)).toBe(0);
+});
+
+test('suggested friends outlast a refresh, count as new, and are read without the server hearing of them', async () => {
+  const [sam, theo] = await newDiners('Sam', 'Theo');
+  await theo.db.write((tx) => keepMatches(tx, [{ ...sam.person, contactName: 'Sammy', matchedBy: 'email' }]));
+  expect(await freshUnread(theo)).toBe(1);
+
+  await markRead(theo, [sam.id]);
+  await markAllRead(theo);
+
+  expect((await freshInbox(theo)).suggestedFriend).toMatchObject({ shown: [{ contactName: 'Sammy' }], unread: 0 });
+  expect(JSON.stringify(theo.network.takeSent())).not.toContain(sam.id);
 });
 
 test('an answer that comes after signing out leaves nothing on the phone', async () => {
