@@ -13,7 +13,7 @@ export interface Live<T> {
 }
 
 // A covered screen catches up a little later, so that it never delays the one in front.
-const COVERED_DELAY_MS = 600;
+const COVERED_DELAY_MS = 200;
 
 /** Runs `read(db, ...args)`, and again after each commit to `tables`. Arguments are compared as JSON. */
 export function useLive<T, Args extends unknown[]>(

@@ -1,6 +1,8 @@
 import { addDays, longDate, recentDate, timeAgo } from '@/lib/base/dates';
 import { derivedId, isId } from '@/lib/base/ids';
-import { fold } from '@/lib/base/text';
+import { dotted, fold } from '@/lib/base/text';
+import { formatDistance } from '@/lib/places/distance';
+import { t } from '@/locales';
 
 test.each([
   ['2027-01-07', 'Today'],
@@ -37,4 +39,21 @@ test('derived ids never change, because stored rows depend on them', () => {
   expect(derivedId('list', 'starter')).toBe('818b468d-fb85-8025-87d7-1b63b2f1262a');
   const ids = Array.from({ length: 20_000 }, (_, index) => derivedId('entry', String(index)));
   expect(new Set(ids.filter(isId)).size).toBe(ids.length);
+});
+
+test('distances are as exact as is useful', () => {
+  expect([850, 999.6, 2440, 99_960, 11_153_000].map(formatDistance)).toEqual([
+    '850 m',
+    '1.0 km',
+    '2.4 km',
+    '100 km',
+    '11,153 km',
+  ]);
+});
+
+test('a right-to-left name is isolated from the line around it, and other text is left as typed', () => {
+  expect(dotted('مريم', null, 'Today')).toBe('\u200e\u2068مريم\u2069 · Today');
+  expect(t('lists.tip', { name: 'נועה', message: '<b>&$t(common.ok) {{name}} $&' })).toBe(
+    'From \u200e\u2068נועה\u2069: <b>&$t(common.ok) {{name}} $&',
+  );
 });

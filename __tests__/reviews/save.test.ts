@@ -1,7 +1,7 @@
 import { openNodeDriver } from '@/dev/nodeDriver';
 import { readReview } from '@/lib/reviews/detail';
 import { reduceDraft } from '@/lib/reviews/draft';
-import { readDraftShelf, reopenDraft } from '@/lib/reviews/drafts';
+import { deleteDraft, readDraftShelf, reopenDraft } from '@/lib/reviews/drafts';
 import { readMeals } from '@/lib/reviews/meals';
 import { changeReview, deleteReview } from '@/lib/reviews/save';
 import { forgetWork, keepWork } from '@/lib/reviews/workInProgress';
@@ -101,6 +101,13 @@ describe('drafts', () => {
     await save(trimmed);
     expect(await readDraftShelf(db)).toEqual([]);
     expect(await db.all('SELECT * FROM pictureHolds')).toEqual([]);
+  });
+
+  test('deleting from the shelf spares a meal that has just been published', async () => {
+    const { services, db, log } = await openJournal();
+    for (const id of [await log({ dish: 'Draft' }, false), await log({ dish: 'Published' })])
+      await deleteDraft(services, id);
+    expect(await db.all('SELECT dish FROM reviews WHERE deletedAt IS NULL')).toEqual([{ dish: 'Published' }]);
   });
 
   test('an abandoned edit leaves the review as it was', async () => {

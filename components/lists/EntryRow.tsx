@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { PlaceRow } from '@/components/places/PlaceRow';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { openPlace } from '@/hooks/openPlace';
 import type { ListedPlace } from '@/lib/lists/contents';
 import { showError } from '@/stores/promptStore';
 import { removePlaces, showEntryMenu } from './entryActions';
@@ -24,29 +25,33 @@ export const EntryRow = memo(function EntryRow({ listId, listed, selected, onTog
   const toggle = () => onToggle(place.id);
   const showMenu = () => showEntryMenu(listId, listed, toggle);
   const remove = useCallback(() => void removePlaces(listId, [place]).catch(showError), [listId, place]);
-  const controls =
-    selected === undefined
-      ? {
-          onLongPress: showMenu,
-          action: (
-            <IconButton
-              bare
-              icon="ellipsis-vertical"
-              color="fgQuiet"
-              label={t('lists.moreFor', { name: place.name })}
-              onPress={showMenu}
-              style={styles.more}
-            />
-          ),
-        }
-      : { checked: selected, onPress: toggle };
+  const more = (
+    <IconButton
+      bare
+      icon="ellipsis-vertical"
+      color="fgQuiet"
+      label={t('lists.moreFor', { name: place.name })}
+      onPress={showMenu}
+      style={styles.more}
+    />
+  );
+  const selecting = selected !== undefined;
   return (
-    <SwipeAway enabled={selected === undefined} onRemove={remove}>
-      <Card flush>
-        <PlaceRow place={place} verdict={verdict} {...controls}>
-          <Remarks tips={tips} note={note} lines={2} />
-        </PlaceRow>
-      </Card>
+    <SwipeAway enabled={!selecting} onRemove={remove}>
+      {(unlessSwiped) => (
+        <Card flush>
+          <PlaceRow
+            place={place}
+            verdict={verdict}
+            checked={selected}
+            action={!selecting && more}
+            onPress={selecting ? toggle : unlessSwiped(() => openPlace(place.id))}
+            onLongPress={selecting ? undefined : unlessSwiped(showMenu)}
+          >
+            <Remarks tips={tips} note={note} lines={2} />
+          </PlaceRow>
+        </Card>
+      )}
     </SwipeAway>
   );
 });

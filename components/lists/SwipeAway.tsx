@@ -18,7 +18,8 @@ import { radius, sizes, space, springs, themedStyles, tint } from '@/theme';
 interface Props {
   onRemove(): void;
   enabled: boolean;
-  children: ReactNode;
+  /** In a browser, letting go after a swipe also presses the row. `unlessSwiped` wraps a handler to ignore that. */
+  children(unlessSwiped: (handle: () => void) => () => void): ReactNode;
 }
 
 const REMOVE_DISTANCE = 100;
@@ -45,11 +46,7 @@ export function SwipeAway({ onRemove, enabled, children }: Props) {
         }),
     [enabled, offset, onRemove],
   );
-  // In a browser, letting go of the mouse over the row would also count as a press on it.
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() }],
-    pointerEvents: offset.get() < -1 ? 'none' : 'auto',
-  }));
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const reveal = useAnimatedStyle(() => ({ opacity: Math.min(1, -offset.get() / REMOVE_DISTANCE) }));
 
   return (
@@ -61,7 +58,7 @@ export function SwipeAway({ onRemove, enabled, children }: Props) {
             {t('common.remove')}
           </Txt>
         </Animated.View>
-        <Animated.View style={slide}>{children}</Animated.View>
+        <Animated.View style={slide}>{children((handle) => () => offset.get() > -1 && handle())}</Animated.View>
       </View>
     </GestureDetector>
   );

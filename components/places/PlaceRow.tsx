@@ -22,7 +22,11 @@ export function PlaceRow({ place, verdict, detailed, caption = place.category ??
   const { open, label } = openState(place, useNow());
   const inWords = Boolean(detailed || verdict || row.trailing || place.closedPermanently);
   const badge = verdict ? (
-    <VerdictBadge inRow verdict={verdict} compact={row.action ? verdict === 'disappointment' : undefined} />
+    <VerdictBadge
+      inRow
+      verdict={verdict}
+      compact={row.action || row.checked !== undefined ? verdict === 'disappointment' : undefined}
+    />
   ) : (
     !inWords && <OpenBadge place={place} />
   );

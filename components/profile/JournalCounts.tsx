@@ -28,7 +28,6 @@ export function JournalCounts({ tally, places }: Props) {
       {cells.map(({ name, count, icon, color }, index) => (
         <Tap
           key={name}
-          label={t('profile.count', { label: t(`profile.counts.${name}`), count })}
           onPress={() =>
             router.push(
               name === 'places' ? '/journal/places' : { pathname: '/journal/meals', params: { verdict: name } },

@@ -7,7 +7,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Txt } from '@/components/ui/Txt';
 import { verdictLook } from '@/components/ui/verdictLook';
-import { monthName } from '@/lib/base/dates';
 import { VERDICTS } from '@/lib/base/types';
 import { tallyInWords } from '@/lib/reviews/history';
 import type { MonthTally } from '@/lib/reviews/stats';
@@ -32,15 +31,15 @@ export function MonthChart({ months }: Props) {
         {months.map((tally) => (
           <Tap
             key={tally.month}
-            label={t('profile.month', {
-              month: monthName(tally.month),
-              tally: tallyInWords(tally) || t('profile.noMeals'),
-            })}
             onPress={() => router.push({ pathname: '/journal/meals', params: { month: tally.month } })}
             style={styles.column}
           >
-            {mealsIn(tally) > 0 && <Txt variant="badge">{mealsIn(tally)}</Txt>}
-            <View style={styles.stack}>
+            {mealsIn(tally) > 0 && (
+              <Txt aria-hidden variant="badge">
+                {mealsIn(tally)}
+              </Txt>
+            )}
+            <View role="img" aria-label={tallyInWords(tally) || t('profile.noMeals')} style={styles.stack}>
               {mealsIn(tally) === 0 && <View style={styles.block} />}
               {VERDICTS.filter((verdict) => tally[verdict] > 0).map((verdict) => (
                 <View

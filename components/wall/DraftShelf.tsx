@@ -10,9 +10,8 @@ import { useAction } from '@/hooks/useAction';
 import { useLive } from '@/hooks/useLive';
 import { services } from '@/lib/boot/services';
 import { SyncMark } from '@/components/sync/SyncMark';
-import { readDraftShelf, type ShelvedDraft } from '@/lib/reviews/drafts';
+import { deleteDraft, readDraftShelf, type ShelvedDraft } from '@/lib/reviews/drafts';
 import { MEAL_TABLES } from '@/lib/reviews/meals';
-import { deleteReview } from '@/lib/reviews/save';
 import { confirm } from '@/stores/promptStore';
 import { space } from '@/theme';
 import { Thumbnail } from './Thumbnail';
@@ -23,7 +22,7 @@ function DraftCard({ draft, alone }: { draft: ShelvedDraft; alone?: boolean }) {
   const [remove] = useAction(async () => {
     const question = { title: t('journal.drafts.deleteTitle'), body: t('journal.drafts.deleteBody') };
     if (await confirm({ ...question, action: t('common.delete'), danger: true }))
-      await deleteReview(services(), draft.id);
+      await deleteDraft(services(), draft.id);
   });
   return (
     <Card flush style={[styles.card, !alone && styles.oneOfSeveral]}>

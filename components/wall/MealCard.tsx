@@ -54,17 +54,16 @@ export const MealCard = memo(function MealCard({ meal, author, reactions = 0, ma
           <Txt variant="heading" numberOfLines={2} style={styles.grow}>
             {place.name}
           </Txt>
-          {verdict && <VerdictBadge verdict={verdict} />}
+          {verdict && <VerdictBadge inRow verdict={verdict} />}
         </View>
         {dish ? <Txt numberOfLines={2}>{dish}</Txt> : null}
         <View style={[styles.line, styles.footer]}>
-          <Txt variant="caption" numberOfLines={1} style={styles.grow}>
-            {dotted(
-              author?.displayName ?? t('common.you'),
-              recentDate(meal.visitedOn, today),
-              distanceLabel(place, fix),
-            )}
-          </Txt>
+          <View style={[styles.grow, styles.byline]}>
+            <Txt variant="caption" numberOfLines={1} style={styles.author}>
+              {author?.displayName ?? t('common.you')}
+            </Txt>
+            <Txt variant="caption">{` · ${dotted(recentDate(meal.visitedOn, today), distanceLabel(place, fix))}`}</Txt>
+          </View>
           {reactions > 0 && (
             <View role="img" aria-label={t('journal.counts.reaction', { count: reactions })} style={styles.reactions}>
               <Icon name="happy-outline" size={15} color="fgQuiet" />
@@ -86,5 +85,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   footer: { paddingTop: space.tight },
   grow: { flex: 1 },
+  byline: { flexDirection: 'row', overflow: 'hidden' },
+  author: { flexShrink: 1 },
   reactions: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

@@ -1,3 +1,5 @@
+import { isolate } from '@/locales/isolate';
+
 const PLAIN_ASCII = /^[ -~]*$/;
 
 // Accents of Latin, Greek and Cyrillic, and the optional vowel marks of Hebrew and Arabic. Marks that make another
@@ -48,4 +50,5 @@ export const tidy = (text: string): string =>
   text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff\0]/g, '$1').trim();
 
 /** "You · Today · 850 m", leaving out what is unknown. */
-export const dotted = (...parts: (string | null | undefined | false)[]): string => parts.filter(Boolean).join(' · ');
+export const dotted = (...parts: (string | null | undefined | false)[]): string =>
+  parts.flatMap((part) => (part ? isolate(part) : [])).join(' · ');

@@ -33,7 +33,6 @@ function failedWrite(cause: unknown): never {
 }
 
 export async function openDatabase(driver: Driver, clock: Clock, identity: Identity): Promise<Database> {
-  await driver.script('PRAGMA foreign_keys = ON');
   await migrate(driver);
 
   // Reads share the connection with writes, so they queue too: otherwise a screen could show half a transaction.

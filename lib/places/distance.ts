@@ -27,7 +27,10 @@ export function metresTo(place: MaybePinned, fix: LatLng | null): number | null 
 export function formatDistance(metres: number): string {
   const whole = Math.round(metres);
   if (whole < 1000) return t('common.metres', { value: whole });
-  return t('common.kilometres', { value: (Math.round(metres / 100) / 10).toFixed(1) });
+  const kilometres = Math.round(metres / 100) / 10;
+  return t('common.kilometres', {
+    value: kilometres < 100 ? kilometres.toFixed(1) : t('journal.number', { count: Math.round(kilometres) }),
+  });
 }
 
 export function distanceLabel(place: MaybePinned, fix: LatLng | null): string | null {

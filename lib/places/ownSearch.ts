@@ -7,7 +7,7 @@ import { matchingText } from '@/lib/db/textSearch';
 import { IS_IN_USE, readPlaceSummaries, type PlaceSummary } from '@/lib/reviews/placeSummaries';
 import { metresTo, pinOf } from './distance';
 
-const SHOWN = 6;
+const SHOWN = 5;
 const MATCHES_SHOWN = 12;
 const WALK_METRES = 1000;
 // Further apart than this, two places of one name are branches of a chain.
@@ -60,7 +60,7 @@ export async function findOwnPlaces(db: Reader, query: string, near: LatLng | nu
   if (fold(query)) return { nearby: [], recent: [], matches: await summariesOf(db, await matching(db, query, near)) };
   const nearby = near ? await withinAWalk(db, near) : [];
   const others = (await latestUsed(db)).filter(({ id }) => !nearby.some(({ place }) => place.id === id));
-  return { nearby, recent: await summariesOf(db, others.slice(0, SHOWN)), matches: [] };
+  return { nearby, recent: await summariesOf(db, others.slice(0, Math.max(2, SHOWN - nearby.length))), matches: [] };
 }
 
 const bare = (name: string) => fold(name).replace(/^the |[\s'".,!&-]/g, '');

@@ -6,6 +6,7 @@ import type { Services } from '@/lib/services';
 import { readReview } from './detail';
 import { newDraft, type Draft } from './draft';
 import { readMeals } from './meals';
+import { deleteReview } from './save';
 import { readWorkInProgress } from './workInProgress';
 
 export function startDraft({ clock, newId }: Services, place: Place | null = null): Draft {
@@ -22,6 +23,11 @@ export async function reopenDraft(db: Reader, reviewId: string): Promise<Draft |
   const draft = newDraft(reviewId, { place, dish, note, verdict, visitedOn, audience });
   const step = photos.length > limits.photos ? 'photos' : 'details';
   return { ...draft, step, photos, coverPhotoId, opened: { published, visitedOn, photos } };
+}
+
+/** Spares one that was published, here or on another phone, while the user was being asked. */
+export async function deleteDraft(services: Services, id: string): Promise<void> {
+  if (!(await readReview(services.db, id))?.published) await deleteReview(services, id);
 }
 
 export interface ShelvedDraft {

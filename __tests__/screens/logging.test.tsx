@@ -1,0 +1,83 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import * as Location from 'expo-location';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { services } from '@/lib/boot/services';
+import { readMeals } from '@/lib/reviews/meals';
+
+jest.mock('expo-file-system', () => jest.requireActual('./fakes/fileSystem'));
+jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-contacts', () => ({}));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getLastNotificationResponse: () => null,
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  addNotificationReceivedListener: () => ({ remove: jest.fn() }),
+  addPushTokenListener: () => ({ remove: jest.fn() }),
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-location', () => {
+  let status = 'undetermined';
+  return {
+    Accuracy: { High: 4 },
+    getForegroundPermissionsAsync: async () => ({ status }),
+    requestForegroundPermissionsAsync: jest.fn(async () => ({ status: (status = 'granted') })),
+    getLastKnownPositionAsync: async () => null,
+    async watchPositionAsync(_options, report) {
+      report({ coords: { latitude: 38.71, longitude: -9.14 } });
+      return { remove: jest.fn() };
+    },
+  };
+});
+
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+test('the whole app on a phone: a failed launch, location, Back, the calendar and a saved meal', async () => {
+  const listenForBack = jest.spyOn(BackHandler, 'addEventListener');
+  openDatabaseAsync.mockRejectedValueOnce(new Error('disk I/O error'));
+  renderRouter('./app');
+  await act(async () => undefined);
+  await screen.findByText('Your journal couldn’t be opened');
+  await press('Try again');
+
+  await press('Allow location');
+  await screen.findByText('Use your location?');
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  await press('Continue');
+  await screen.findByText('Location is on.');
+
+  await press('Continue without account');
+  await press('Log your first meal');
+  fireEvent.changeText(await screen.findByLabelText('Search places'), 'Little Olive Kitchen');
+  await press('Add a place by name');
+  await screen.findByText('Use this place');
+  await act(async () => expect(listenForBack.mock.lastCall[1]()).toBe(true));
+  expect(screen.queryByText('Use this place')).toBeNull();
+
+  await press('Add a place by name');
+  await press('Use this place');
+  await press('Next');
+  await press('Gem', 'radio');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Marked as a gem');
+
+  await press('Pick a date');
+  const [calendar] = (Platform.OS === 'android' ? DateTimePickerAndroid.open : DateTimePicker).mock.lastCall;
+  expect(calendar.maximumDate.toDateString()).toBe(new Date().toDateString());
+  await act(async () => calendar.onValueChange({}, new Date(2024, 1, 29, 23, 59)));
+  if (Platform.OS === 'ios') await press('Use this date');
+  await screen.findByText('29 Feb 2024');
+
+  await press('Save');
+  await screen.findByText('Log again');
+  expect(await readMeals(services().db)).toMatchObject([
+    { verdict: 'gem', visitedOn: '2024-02-29', place: { name: 'Little Olive Kitchen', lat: 38.71, lng: -9.14 } },
+  ]);
+}, 180_000);
