@@ -6,13 +6,14 @@ import { useLive, type Live } from './useLive';
 const PAGE = 24;
 
 /** The journal, a page at a time. `more` reads only the next page, and a change reads again all that is shown. */
-export function useMeals(query: MealQuery): Live<Meal[]> & { more(): void } {
+export function useMeals(query: MealQuery | null): Live<{ question: string; meals: Meal[] }> & { more(): void } {
   const question = JSON.stringify(query);
   const [paging, setPaging] = useState({ question, count: PAGE });
   const wanted = paging.question === question ? paging.count : PAGE;
   const last = useRef({ question, count: PAGE, meals: Promise.resolve<Meal[]>([]) });
 
-  function read(db: Reader, query: MealQuery, count: number) {
+  async function read(db: Reader, query: MealQuery | null, count: number) {
+    if (!query) return { question, meals: [] };
     const growing = last.current.question === question && last.current.count < count;
     const meals = growing
       ? last.current.meals.then(async (shown) => [
@@ -21,9 +22,9 @@ export function useMeals(query: MealQuery): Live<Meal[]> & { more(): void } {
         ])
       : readMeals(db, query, count);
     last.current = { question, count, meals };
-    return meals;
+    return { question, meals: await meals };
   }
 
   const live = useLive(read, MEAL_TABLES, query, wanted);
-  return { ...live, more: () => live.data?.length === wanted && setPaging({ question, count: wanted + PAGE }) };
+  return { ...live, more: () => live.data?.meals.length === wanted && setPaging({ question, count: wanted + PAGE }) };
 }

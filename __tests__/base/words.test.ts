@@ -1,6 +1,6 @@
 import { addDays, longDate, recentDate, timeAgo } from '@/lib/base/dates';
 import { derivedId, isId } from '@/lib/base/ids';
-import { dotted, fold } from '@/lib/base/text';
+import { dotted, fold, sentenceWith } from '@/lib/base/text';
 import { formatDistance } from '@/lib/places/distance';
 import { t } from '@/locales';
 
@@ -56,4 +56,8 @@ test('a right-to-left name is isolated from the line around it, and other text i
   expect(t('lists.tip', { name: 'נועה', message: '<b>&$t(common.ok) {{name}} $&' })).toBe(
     'From \u200e\u2068נועה\u2069: <b>&$t(common.ok) {{name}} $&',
   );
+});
+
+test('a search shows the sentence that it found', () => {
+  expect(sentenceWith('Busy room. The Crème brûlée sang! Go early.', 'ramen brulee')).toBe('The Crème brûlée sang!');
 });

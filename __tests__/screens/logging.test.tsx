@@ -7,6 +7,8 @@ import { services } from '@/lib/boot/services';
 import { readMeals } from '@/lib/reviews/meals';
 
 jest.mock('expo-file-system', () => jest.requireActual('./fakes/fileSystem'));
+// The router's test kit would put a partial mock in Reanimated's place.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-notifications', () => ({

@@ -47,9 +47,7 @@ export default function HomeRoute() {
       <Toolbar>
         <VerdictChips value={filter} onChange={setFilter} />
       </Toolbar>
-      {tab === 'mine' && (
-        <MyMeals key={filter} filter={filter} hasMeals={meals > 0} onShowAll={() => setFilter('all')} />
-      )}
+      {tab === 'mine' && <MyMeals filter={filter} hasMeals={meals > 0} onShowAll={() => setFilter('all')} />}
       {tab === 'friends' && <FriendsWall filter={filter} />}
       {tab === 'nearby' && <NearbyTab filter={filter} />}
     </TabPage>

@@ -28,7 +28,6 @@ export default function MealsRoute() {
         <VerdictChips value={verdict} onChange={setVerdict} />
       </Toolbar>
       <MealList
-        key={verdict}
         query={{ verdict, month, placeId }}
         empty={
           <Notice icon="restaurant" title={t('journal.meals.noneTitle')} body={t('journal.meals.noneBody')}>

@@ -1,13 +1,25 @@
-import { useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
-import { Scroller } from '@/components/ui/Scroller';
 import { SearchField } from '@/components/ui/SearchField';
 import { Toolbar } from '@/components/ui/Toolbar';
 import { VerdictChips } from '@/components/ui/VerdictChips';
 import { MealList } from '@/components/wall/MealList';
 import type { VerdictFilter } from '@/lib/base/types';
+
+const Results = memo(function Results({ text, verdict }: { text: string; verdict: VerdictFilter }) {
+  const { t } = useTranslation();
+  const state = text ? 'none' : 'prompt';
+  const empty = (
+    <Notice
+      icon="search"
+      title={t(`journal.search.${state}Title`)}
+      body={t(`journal.search.${state}Body`, { query: text })}
+    />
+  );
+  return <MealList query={text ? { text, verdict } : null} empty={empty} />;
+});
 
 export default function SearchRoute() {
   const { t } = useTranslation();
@@ -20,22 +32,7 @@ export default function SearchRoute() {
         <SearchField autoFocus label={t('journal.search.field')} value={typed} onChangeText={setTyped} />
         <VerdictChips value={verdict} onChange={setVerdict} />
       </Toolbar>
-      {text ? (
-        <MealList
-          query={{ text, verdict }}
-          empty={
-            <Notice
-              icon="search"
-              title={t('journal.search.noneTitle')}
-              body={t('journal.search.noneBody', { query: text })}
-            />
-          }
-        />
-      ) : (
-        <Scroller>
-          <Notice icon="search" title={t('journal.search.promptTitle')} body={t('journal.search.promptBody')} />
-        </Scroller>
-      )}
+      <Results text={text} verdict={verdict} />
     </Page>
   );
 }

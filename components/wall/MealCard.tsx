@@ -25,11 +25,13 @@ interface Props {
   /** Left out for the user's own. */
   author?: Pick<Person, 'displayName'>;
   reactions?: number;
+  /** The part of the note that a search found. */
+  excerpt?: string;
   /** A last line, such as a badge. */
   mark?: ReactNode;
 }
 
-export const MealCard = memo(function MealCard({ meal, author, reactions = 0, mark }: Props) {
+export const MealCard = memo(function MealCard({ meal, author, reactions = 0, excerpt, mark }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const fix = useFix();
@@ -47,7 +49,7 @@ export const MealCard = memo(function MealCard({ meal, author, reactions = 0, ma
           )}
         </View>
       ) : (
-        verdict && <VerdictCover verdict={verdict} quote={meal.note} />
+        verdict && <VerdictCover verdict={verdict} quote={excerpt || meal.note} />
       )}
       <View style={styles.words}>
         <View style={styles.line}>
@@ -57,6 +59,11 @@ export const MealCard = memo(function MealCard({ meal, author, reactions = 0, ma
           {verdict && <VerdictBadge inRow verdict={verdict} />}
         </View>
         {dish ? <Txt numberOfLines={2}>{dish}</Txt> : null}
+        {cover && excerpt ? (
+          <Txt variant="caption" numberOfLines={2}>
+            {t('journal.quote', { quote: excerpt })}
+          </Txt>
+        ) : null}
         <View style={[styles.line, styles.footer]}>
           <View style={[styles.grow, styles.byline]}>
             <Txt variant="caption" numberOfLines={1} style={styles.author}>

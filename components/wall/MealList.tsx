@@ -8,11 +8,13 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useMeals } from '@/hooks/useMeals';
 import { useReactionCounts } from '@/hooks/useReactionCounts';
 import { monthName } from '@/lib/base/dates';
+import { sentenceWith } from '@/lib/base/text';
 import type { Meal, MealQuery } from '@/lib/reviews/meals';
 import { MealCard } from './MealCard';
 
 interface Props {
-  query: MealQuery;
+  /** Null finds nothing. */
+  query: MealQuery | null;
   empty: ReactElement;
   header?: ReactElement;
   onRefresh?(): Promise<unknown>;
@@ -24,30 +26,34 @@ const monthOf = (meal: Meal | undefined) => meal?.visitedOn.slice(0, 7);
 export function MealList({ query, empty, header, onRefresh }: Props) {
   const list = useRef<FlatList<Meal>>(null);
   const live = useMeals(query);
-  const meals = live.data;
+  const meals = live.data?.meals;
+  const sought = query?.text;
   const reactions = useReactionCounts();
   useScrollToTop(list);
 
   const renderMeal = useCallback(
     ({ item, index }: ListRenderItemInfo<Meal>) => {
-      const card = <MealCard meal={item} reactions={reactions[item.id]} />;
+      const card = (
+        <MealCard meal={item} reactions={reactions[item.id]} excerpt={sought && sentenceWith(item.note, sought)} />
+      );
       return monthOf(item) === monthOf(meals?.[index - 1]) ? (
         card
       ) : (
         <Section title={monthName(item.visitedOn)}>{card}</Section>
       );
     },
-    [meals, reactions],
+    [meals, reactions, sought],
   );
 
   return (
     <Loaded padded live={live} skeleton={<Skeleton count={2} height={280} />}>
       {(data) => (
         <PagedList
+          key={data.question}
           ref={list}
-          data={data}
+          data={data.meals}
           renderItem={renderMeal}
-          initialNumToRender={4}
+          initialNumToRender={3}
           maxToRenderPerBatch={2}
           onEndReached={live.more}
           onRefresh={onRefresh}

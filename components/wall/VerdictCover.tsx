@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Txt } from '@/components/ui/Txt';
 import { verdictLook } from '@/components/ui/verdictLook';
+import { clip } from '@/lib/base/text';
 import type { Verdict } from '@/lib/base/types';
 import { alpha, radius, tint, useTheme } from '@/theme';
 
@@ -11,6 +12,8 @@ interface Props {
   /** With none, the verdict speaks for itself. */
   quote?: string;
 }
+
+const MORE_THAN_FITS = 200;
 
 /** Takes the photo's place for a meal that has none: the verdict on a plate. */
 export function VerdictCover({ verdict, quote }: Props) {
@@ -25,7 +28,9 @@ export function VerdictCover({ verdict, quote }: Props) {
         </View>
       </View>
       <Txt variant={quote ? 'row' : 'heading'} color={quote ? 'fgStrong' : color} numberOfLines={3}>
-        {quote ? t('journal.quote', { quote: quote.replace(/\s+/g, ' ') }) : t(`journal.motto.${verdict}`)}
+        {quote
+          ? t('journal.quote', { quote: clip(quote, MORE_THAN_FITS).replace(/\s+/g, ' ') })
+          : t(`journal.motto.${verdict}`)}
       </Txt>
     </View>
   );

@@ -39,6 +39,17 @@ export function fold(text: string): string {
   return lower.replace(/\s+/g, ' ').trim();
 }
 
+export const wordsOf = (query: string): string[] => [...new Set(fold(query).split(' '))].filter(Boolean);
+
+/** The first sentence that holds one of the query's words. */
+export function sentenceWith(text: string, query: string): string | undefined {
+  const words = wordsOf(query);
+  return text
+    .match(/[^.!?。！？\n]+.?/g)
+    ?.find((sentence) => words.some((word) => fold(sentence).includes(word)))
+    ?.trim();
+}
+
 /** Length as Postgres counts it, where an emoji is one character and not two. */
 export const lengthOf = (text: string): number => Array.from(text).length;
 

@@ -1,6 +1,5 @@
-import { fold } from '@/lib/base/text';
+import { wordsOf } from '@/lib/base/text';
 import { condition, every, some, type Condition } from './conditions';
-import type { Reader } from './database';
 
 // Shorter words are one letter away from too many others.
 const SHORTEST_WITH_TYPO = 4;
@@ -49,14 +48,14 @@ function nearly(column: string, word: string): Condition {
  * The condition that every word of `query` is in one of these folded columns. A word found nowhere in `rows`, which
  * is a FROM and a WHERE clause, is taken to hold a typo. SQLite does the work, so there is no index to build at launch.
  */
-export async function matchingText(db: Reader, rows: string, columns: string[], query: string): Promise<Condition> {
-  const words = new Set(fold(query).split(' ').filter(Boolean));
-  const matches = [...words].map(async (word) => {
+export function matchingText(rows: string, columns: string[], query: string): Condition {
+  const matches = wordsOf(query).map((word) => {
     const exactly = some(...columns.map((column) => condition(`instr(${column}, ?)`, word)));
     const { length } = Array.from(word);
     if (length < SHORTEST_WITH_TYPO || length > LONGEST_WITH_TYPO) return exactly;
-    const found = await db.first(`SELECT 1 ${rows} AND ${exactly.sql} LIMIT 1`, exactly.params);
-    return found ? exactly : some(...columns.map((column) => nearly(column, word)));
+    const somewhere = condition(`EXISTS (SELECT 1 ${rows} AND ${exactly.sql})`, ...exactly.params);
+    const nowhere = { ...somewhere, sql: `NOT ${somewhere.sql}` };
+    return some(every(somewhere, exactly), every(nowhere, some(...columns.map((column) => nearly(column, word)))));
   });
-  return every(...(await Promise.all(matches)));
+  return every(...matches);
 }

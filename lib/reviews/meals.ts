@@ -4,7 +4,7 @@ import type { Reader } from '@/lib/db/database';
 import { matchingText } from '@/lib/db/textSearch';
 import { COVER_COLUMNS, coverFrom, JOIN_COVER, type CoverColumns } from './covers';
 
-/** What a card shows of a review, the user's own or a friend's. `note` may be only its start. */
+/** What a card shows of a review, the user's own or a friend's. */
 export interface Meal extends Pick<Review, 'id' | 'dish' | 'note' | 'verdict' | 'visitedOn' | 'createdAt'> {
   place: Pick<PlaceFacts, 'id' | 'name' | 'lat' | 'lng'>;
   cover: PhotoRef | null;
@@ -38,10 +38,10 @@ export async function readMeals(db: Reader, query: MealQuery = {}, limit = NO_LI
     placeId && condition('r.placeId = ?', placeId),
     month && condition('r.visitedOn BETWEEN ? AND ?', `${month}-01`, `${month}-31`),
     after && condition('(r.visitedOn, r.createdAt, r.id) < (?, ?, ?)', after.visitedOn, after.createdAt, after.id),
-    text && (await matchingText(db, `${WITH_PLACES} WHERE ${live}`, ['r.folded', 'p.folded'], text)),
+    text && matchingText(`${WITH_PLACES} WHERE ${live}`, ['r.folded', 'p.folded'], text),
   );
   const rows = await db.all<MealRow>(
-    `SELECT r.id, r.dish, substr(r.note, 1, 200) AS note, r.verdict, r.visitedOn, r.createdAt, r.audience, r.placeId,
+    `SELECT r.id, r.dish, r.note, r.verdict, r.visitedOn, r.createdAt, r.audience, r.placeId,
        p.name, p.lat, p.lng, ${COVER_COLUMNS},
        (SELECT count(*) FROM photos WHERE reviewId = r.id AND deletedAt IS NULL) AS photoCount
      ${WITH_PLACES} ${JOIN_COVER}
