@@ -6,14 +6,14 @@ import { useLive, type Live } from './useLive';
 const PAGE = 24;
 
 /** The journal, a page at a time. `more` reads only the next page, and a change reads again all that is shown. */
-export function useMeals(query: MealQuery | null): Live<{ question: string; meals: Meal[] }> & { more(): void } {
+export function useMeals(query: MealQuery | null): Live<{ query: MealQuery | null; meals: Meal[] }> & { more(): void } {
   const question = JSON.stringify(query);
   const [paging, setPaging] = useState({ question, count: PAGE });
   const wanted = paging.question === question ? paging.count : PAGE;
   const last = useRef({ question, count: PAGE, meals: Promise.resolve<Meal[]>([]) });
 
   async function read(db: Reader, query: MealQuery | null, count: number) {
-    if (!query) return { question, meals: [] };
+    if (!query) return { query, meals: [] };
     const growing = last.current.question === question && last.current.count < count;
     const meals = growing
       ? last.current.meals.then(async (shown) => [
@@ -22,7 +22,7 @@ export function useMeals(query: MealQuery | null): Live<{ question: string; meal
         ])
       : readMeals(db, query, count);
     last.current = { question, count, meals };
-    return { question, meals: await meals };
+    return { query, meals: await meals };
   }
 
   const live = useLive(read, MEAL_TABLES, query, wanted);

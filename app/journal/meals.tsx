@@ -29,11 +29,11 @@ export default function MealsRoute() {
       </Toolbar>
       <MealList
         query={{ verdict, month, placeId }}
-        empty={
+        empty={() => (
           <Notice icon="restaurant" title={t('journal.meals.noneTitle')} body={t('journal.meals.noneBody')}>
             <Button icon="add" label={t('compose.title')} onPress={() => logMeal(place)} />
           </Notice>
-        }
+        )}
       />
     </Page>
   );

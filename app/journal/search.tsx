@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
@@ -8,31 +8,30 @@ import { VerdictChips } from '@/components/ui/VerdictChips';
 import { MealList } from '@/components/wall/MealList';
 import type { VerdictFilter } from '@/lib/base/types';
 
-const Results = memo(function Results({ text, verdict }: { text: string; verdict: VerdictFilter }) {
+function NoResults({ query }: { query?: string }) {
   const { t } = useTranslation();
-  const state = text ? 'none' : 'prompt';
-  const empty = (
+  const state = query ? 'none' : 'prompt';
+  return (
     <Notice
       icon="search"
       title={t(`journal.search.${state}Title`)}
-      body={t(`journal.search.${state}Body`, { query: text })}
+      body={t(`journal.search.${state}Body`, { query })}
     />
   );
-  return <MealList query={text ? { text, verdict } : null} empty={empty} />;
-});
+}
 
 export default function SearchRoute() {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [verdict, setVerdict] = useState<VerdictFilter>('all');
-  const text = useDeferredValue(typed.trim());
+  const text = typed.trim();
   return (
     <Page title={t('journal.search.title')} scroll={false}>
       <Toolbar>
         <SearchField autoFocus label={t('journal.search.field')} value={typed} onChangeText={setTyped} />
         <VerdictChips value={verdict} onChange={setVerdict} />
       </Toolbar>
-      <Results text={text} verdict={verdict} />
+      <MealList query={text ? { text, verdict } : null} empty={(answered) => <NoResults query={answered?.text} />} />
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
@@ -31,7 +31,7 @@ const GROUPS = ['nearby', 'recent', 'matches'] as const;
 export function PlacePicker({ onPick, photoAt, children }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
   const fix = useFix();
   const near = photoAt ?? fix;
   const live = useLive(findOwnPlaces, SUMMARY_TABLES, query, near);

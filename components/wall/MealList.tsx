@@ -15,7 +15,7 @@ import { MealCard } from './MealCard';
 interface Props {
   /** Null finds nothing. */
   query: MealQuery | null;
-  empty: ReactElement;
+  empty(answered: MealQuery | null): ReactElement;
   header?: ReactElement;
   onRefresh?(): Promise<unknown>;
 }
@@ -27,7 +27,7 @@ export function MealList({ query, empty, header, onRefresh }: Props) {
   const list = useRef<FlatList<Meal>>(null);
   const live = useMeals(query);
   const meals = live.data?.meals;
-  const sought = query?.text;
+  const sought = live.data?.query?.text;
   const reactions = useReactionCounts();
   useScrollToTop(list);
 
@@ -49,7 +49,7 @@ export function MealList({ query, empty, header, onRefresh }: Props) {
     <Loaded padded live={live} skeleton={<Skeleton count={2} height={280} />}>
       {(data) => (
         <PagedList
-          key={data.question}
+          key={JSON.stringify(data.query)}
           ref={list}
           data={data.meals}
           renderItem={renderMeal}
@@ -58,7 +58,7 @@ export function MealList({ query, empty, header, onRefresh }: Props) {
           onEndReached={live.more}
           onRefresh={onRefresh}
           ListHeaderComponent={header}
-          ListEmptyComponent={empty}
+          ListEmptyComponent={data.meals.length === 0 ? empty(data.query) : null}
         />
       )}
     </Loaded>

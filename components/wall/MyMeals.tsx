@@ -34,7 +34,7 @@ export function MyMeals({ filter, hasMeals, onShowAll }: Props) {
     <MealList
       query={{ verdict: filter }}
       header={filter === 'all' ? <DraftShelf /> : undefined}
-      empty={empty}
+      empty={() => empty}
       onRefresh={signedIn ? syncNow : undefined}
     />
   );

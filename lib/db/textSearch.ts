@@ -44,18 +44,27 @@ function nearly(column: string, word: string): Condition {
   );
 }
 
+export interface Searched {
+  /** Folded text. */
+  column: string;
+  /** The FROM and WHERE clauses of the rows that count, under the same alias. */
+  rows: string;
+}
+
 /**
- * The condition that every word of `query` is in one of these folded columns. A word found nowhere in `rows`, which
- * is a FROM and a WHERE clause, is taken to hold a typo. SQLite does the work, so there is no index to build at launch.
+ * The condition that every word of `query` is in one of these columns. A word found in no row is taken to hold a
+ * typo. SQLite does the work, so there is no index to build at launch.
  */
-export function matchingText(rows: string, columns: string[], query: string): Condition {
+export function matchingText(searched: Searched[], query: string): Condition {
+  const inAny = (test: (source: Searched) => Condition) => some(...searched.map(test));
   const matches = wordsOf(query).map((word) => {
-    const exactly = some(...columns.map((column) => condition(`instr(${column}, ?)`, word)));
+    const exactly = inAny(({ column }) => condition(`instr(${column}, ?)`, word));
     const { length } = Array.from(word);
     if (length < SHORTEST_WITH_TYPO || length > LONGEST_WITH_TYPO) return exactly;
-    const somewhere = condition(`EXISTS (SELECT 1 ${rows} AND ${exactly.sql})`, ...exactly.params);
+    const somewhere = inAny(({ column, rows }) => condition(`EXISTS (SELECT 1 ${rows} AND instr(${column}, ?))`, word));
     const nowhere = { ...somewhere, sql: `NOT ${somewhere.sql}` };
-    return some(every(somewhere, exactly), every(nowhere, some(...columns.map((column) => nearly(column, word)))));
+    const withTypo = inAny(({ column }) => nearly(column, word));
+    return some(every(somewhere, exactly), every(nowhere, withTypo));
   });
   return every(...matches);
 }

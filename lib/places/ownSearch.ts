@@ -42,7 +42,7 @@ const latestUsed = (db: Reader) =>
 
 async function matching(db: Reader, query: string, near: LatLng | null): Promise<Candidate[]> {
   const rows = `FROM places p WHERE ${IS_IN_USE}`;
-  const { sql, params } = matchingText(rows, ['p.folded'], query);
+  const { sql, params } = matchingText([{ column: 'p.folded', rows }], query);
   const found = await db.all<Candidate & { startsWord: number }>(
     `SELECT id, lat, lng, instr(' ' || folded, ?) > 0 AS startsWord ${rows} AND ${sql} ORDER BY folded`,
     [` ${fold(query)}`, ...params],

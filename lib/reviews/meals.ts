@@ -25,6 +25,12 @@ export const MEAL_TABLES = ['reviews', 'photos', 'places'] as const;
 
 // CROSS JOIN keeps reviews as the outer loop, so that a page is read straight off their index.
 const WITH_PLACES = 'FROM reviews r CROSS JOIN places p ON p.id = r.placeId';
+const PUBLISHED = 'r.deletedAt IS NULL AND r.published = 1';
+const SEARCHED = [
+  // Reading every row is quicker in the table's own order than by way of an index.
+  { column: 'r.folded', rows: `FROM reviews r NOT INDEXED WHERE ${PUBLISHED}` },
+  { column: 'p.folded', rows: `FROM places p CROSS JOIN reviews r ON r.placeId = p.id WHERE ${PUBLISHED}` },
+];
 const NO_LIMIT = -1;
 
 type MealRow = Omit<Meal, 'place' | 'cover'> & Omit<Meal['place'], 'id'> & CoverColumns & { placeId: string };
@@ -38,7 +44,7 @@ export async function readMeals(db: Reader, query: MealQuery = {}, limit = NO_LI
     placeId && condition('r.placeId = ?', placeId),
     month && condition('r.visitedOn BETWEEN ? AND ?', `${month}-01`, `${month}-31`),
     after && condition('(r.visitedOn, r.createdAt, r.id) < (?, ?, ?)', after.visitedOn, after.createdAt, after.id),
-    text && matchingText(`${WITH_PLACES} WHERE ${live}`, ['r.folded', 'p.folded'], text),
+    text && matchingText(SEARCHED, text),
   );
   const rows = await db.all<MealRow>(
     `SELECT r.id, r.dish, r.note, r.verdict, r.visitedOn, r.createdAt, r.audience, r.placeId,
