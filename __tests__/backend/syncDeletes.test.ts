@@ -1,6 +1,6 @@
 import { serverSql } from '@/dev/serverSql';
 import { editMeal, editNote, labelledPhoto, labelledPicture, writeMeal } from '@/dev/sync/meals';
-import { loseReply, unreachable } from '@/dev/sync/network';
+import { answerWith, loseReply, unreachable } from '@/dev/sync/network';
 import { objectsOf } from '@/dev/sync/serverJournal';
 import { deleteReview } from '@/lib/reviews/save';
 import { downloadAllPictures } from '@/lib/sync/downloads';
@@ -42,6 +42,31 @@ test('deleting one photo removes its objects, by another phone if this one loses
 
   expect(await objectsOf(a)).toEqual([expect.stringContaining(photos[1].id), expect.stringContaining(photos[1].id)]);
   expect(await picturesOn(b, id)).toEqual(['two']);
+});
+
+test('a deleted photo is swept for as long as its objects remain, and no longer', async () => {
+  const a = await openPhone();
+  const { id } = await writeMeal(a, { photos: ['one'] });
+  const pushDaysLater = async () => {
+    await serverSql(`update photos set sweep_until = sweep_until - interval '2 days' where owner_id = $1`, [a.id]);
+    await writeMeal(a);
+    await sync(a);
+  };
+  await sync(a);
+  a.network.on('/storage/', answerWith(503));
+  await deleteReview(a, id);
+  await sync(a);
+  await pushDaysLater();
+  expect(await objectsOf(a)).toHaveLength(2);
+
+  a.network.mend();
+  await sync(a);
+  await pushDaysLater();
+
+  expect(await objectsOf(a)).toEqual([]);
+  expect(await serverSql('select sweep_until from photos where owner_id = $1', [a.id])).toEqual([
+    { sweep_until: null },
+  ]);
 });
 
 test('a meal that is deleted before it ever synced uploads nothing', async () => {

@@ -250,7 +250,8 @@ create policy "Owners upload the pictures of their photos" on storage.objects fo
 
 create policy "Owners remove pictures that no photo shows" on storage.objects for delete to authenticated
   using (
-    bucket_id = 'photos' and split_part(name, '/', 1) = (select auth.uid())::text and (private.photo_at(name)).id is null
+    bucket_id = 'photos' and split_part(name, '/', 1) = (select auth.uid())::text
+    and (private.photo_at(name)).id is null
   );
 
 revoke all on function

@@ -35,8 +35,9 @@ begin
   return standing;
 end $$;
 
-create function private.purge_photos(owner uuid, photo_ids uuid[], deleted bigint, stamp bigint, device text, new_version bigint)
-returns void language sql set search_path = '' as $$
+create function private.purge_photos(
+  owner uuid, photo_ids uuid[], deleted bigint, stamp bigint, device text, new_version bigint
+) returns void language sql set search_path = '' as $$
   update public.photos set
     past_pictures = past_pictures || picture_id, sweep_until = now() + interval '1 hour',
     picture_id = null, remote_key = null, width = null, height = null,
@@ -54,7 +55,8 @@ language sql set search_path = '' as $$
   select
     id, owner_id, place_id, dish, note, verdict, visited_on, published, audience, cover_photo_id, created_at,
     deleted_at, case when shared then now() end, shared and is_news is true, updated_at, device_id, version
-  from unnest(sent) fresh, private.next_id(owner_id, id) next, lateral (select published and audience = 'followers' as shared) facts
+  from unnest(sent) fresh, private.next_id(owner_id, id) next,
+    lateral (select published and audience = 'followers' as shared) facts
   where (select true from public.reviews where id = next) is null
   on conflict (id) do nothing
   returning id

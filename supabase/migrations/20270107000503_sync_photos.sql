@@ -42,7 +42,9 @@ begin
     sent.deleted_at := coalesce(sent.deleted_at, meal.deleted_at);
     perform private.add_photos(array[sent]);
     if sent.deleted_at is not null then
-      perform private.purge_photos(sent.owner_id, array[sent.id], sent.deleted_at, sent.updated_at, sent.device_id, sent.version);
+      perform private.purge_photos(
+        sent.owner_id, array[sent.id], sent.deleted_at, sent.updated_at, sent.device_id, sent.version
+      );
     end if;
     return array[sent.id];
   end if;
@@ -66,6 +68,7 @@ begin
   end if;
 
   if sent.deleted_at is not null then
+    -- The meal went on as a draft, and took this photo along.
     if with_review and held.review_id <> sent.review_id then
       return array[sent.id];
     end if;
@@ -77,10 +80,13 @@ begin
         return array[sent.id];
       end if;
     end if;
-    perform private.purge_photos(sent.owner_id, array[sent.id], sent.deleted_at, sent.updated_at, sent.device_id, sent.version);
+    perform private.purge_photos(
+      sent.owner_id, array[sent.id], sent.deleted_at, sent.updated_at, sent.device_id, sent.version
+    );
     return array[sent.id];
   end if;
 
+  -- Position and picture are settled apart, and a picture that was once replaced never returns.
   if not later and not unseen_picture then
     return array[sent.id];
   end if;
