@@ -12,7 +12,8 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { cornerOf, edgeSpeed, slotAt, type Grid, type Point } from '@/lib/photos/gridLayout';
+import type { Point } from '@/lib/base/geometry';
+import { cornerOf, edgeSpeed, slotAt, type Grid } from '@/lib/photos/gridLayout';
 
 export interface ScrollFrame {
   /** The heights of the scrolling view and of all its content, and how far down that the grid starts. */

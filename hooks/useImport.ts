@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Cancelled } from '@/lib/base/errors';
+import type { Job } from '@/lib/base/pacing';
 import type { List } from '@/lib/base/types';
 import { services } from '@/lib/boot/services';
 import type { PickedDocument } from '@/lib/device/documents';
 import { discardPickedCopies } from '@/lib/device/pickedCopies';
 import { matchPlacemarks, type Matching } from '@/lib/importing/matching';
-import type { Job } from '@/lib/importing/pacing';
 import { readPlacesFile } from '@/lib/importing/readFile';
 import { whyNothingToImport, type Reading } from '@/lib/importing/reading';
 import { saveImport } from '@/lib/importing/save';

@@ -8,7 +8,8 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { originFor, OVERSCAN, partWay, worldSize, type Camera, type Point } from '@/lib/map/camera';
+import type { Point } from '@/lib/base/geometry';
+import { originFor, OVERSCAN, partWay, worldSize, type Camera } from '@/lib/map/camera';
 
 /** Worklets that drive the camera. */
 export interface Steering {

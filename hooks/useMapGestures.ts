@@ -2,7 +2,8 @@ import { useCallback, useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { panBy, pointAt, zoomAbout, type Point, type Size } from '@/lib/map/camera';
+import type { Point, Size } from '@/lib/base/geometry';
+import { panBy, pointAt, zoomAbout } from '@/lib/map/camera';
 import { useLatest } from './useLatest';
 import type { Steering } from './useMapCamera';
 

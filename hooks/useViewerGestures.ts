@@ -2,12 +2,11 @@ import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Dimensions } from '@/lib/device/jpegSizes';
-import type { Point } from '@/lib/photos/gridLayout';
+import type { Point, Size } from '@/lib/base/geometry';
 import { MOST_ZOOM, withinBounds, zoomAbout, type Zoom } from '@/lib/photos/zoom';
 import { springs } from '@/theme';
 
-interface Viewer extends Dimensions {
+interface Viewer extends Size {
   startAt: number;
   total: number;
   onPage(index: number): void;

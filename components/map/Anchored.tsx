@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { worldSize, type Point, type Size } from '@/lib/map/camera';
+import type { Point, Size } from '@/lib/base/geometry';
+import { worldSize } from '@/lib/map/camera';
 import { CHILDREN_ONLY, PLANE_MIDDLE, usePlane } from './mapContext';
 
 interface Props extends Point, Size {

@@ -1,7 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import { worldSize, type Camera, type Size } from '@/lib/map/camera';
+import type { Size } from '@/lib/base/geometry';
+import { worldSize, type Camera } from '@/lib/map/camera';
 import { CHILDREN_ONLY, PLANE_MIDDLE, PlaneContext, type Plane } from './mapContext';
 
 interface Props extends Omit<Plane, 'zoom'> {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
-import type { Camera, Size } from '@/lib/map/camera';
+import type { Size } from '@/lib/base/geometry';
+import type { Camera } from '@/lib/map/camera';
 import { themedStyles } from '@/theme';
 import { MapSurface, type MapSurfaceProps } from './MapSurface';
 

@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
 import { Platform } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
-import { ORIGIN_REACH, type Camera, type Point, type Size } from '@/lib/map/camera';
+import type { Point, Size } from '@/lib/base/geometry';
+import { ORIGIN_REACH, type Camera } from '@/lib/map/camera';
 
 /** What the map shows, as of React's last drawing of it. */
 export interface MapFrame {

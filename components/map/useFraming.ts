@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import type { Point, Size } from '@/lib/base/geometry';
 import type { LatLng } from '@/lib/base/types';
-import { isInView, type Camera, type Point, type Size } from '@/lib/map/camera';
+import { isInView, type Camera } from '@/lib/map/camera';
 import {
   aroundUser,
   closeOn,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, withSpring, type DerivedValue, type SharedValue } from 'react-native-reanimated';
-import { cornerOf, type Point } from '@/lib/photos/gridLayout';
+import type { Point } from '@/lib/base/geometry';
+import { cornerOf } from '@/lib/photos/gridLayout';
 import { radius, springs, themedStyles } from '@/theme';
 
 interface Props {

@@ -1,4 +1,5 @@
 // What an archive holds. docs/formats.md describes it, and every later release must go on reading it.
+import type { Job } from '@/lib/base/pacing';
 import type { Instant, List, ListEntry, Photo, Place, Review, SyncMarks } from '@/lib/base/types';
 
 export const FORMAT = 'dishmanac-journal';
@@ -49,9 +50,6 @@ export type Journal = PartLabel & Rows;
 /** SHA-256 in lower-case hex. The platform's own is many times faster than a zip's CRC worked out in JavaScript. */
 export type Digest = (bytes: Uint8Array) => Promise<string>;
 
-export interface Task {
+export interface Task extends Job {
   digest: Digest;
-  /** From 0 to 1. */
-  onProgress?(share: number): void;
-  signal?: AbortSignal;
 }

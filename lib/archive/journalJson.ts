@@ -2,10 +2,10 @@ import { limits } from '@/constants/limits';
 import { isCalendarDate } from '@/lib/base/dates';
 import { UserError } from '@/lib/base/errors';
 import { isId } from '@/lib/base/ids';
+import { mapPaced, type Pace } from '@/lib/base/pacing';
 import { lengthOf } from '@/lib/base/text';
 import type { HoursRange, PlaceFacts, Tip } from '@/lib/base/types';
 import { FORMAT, VERSION, type Journal, type PartLabel, type Rows, type Stamp } from './format';
-import type { Pace } from './pace';
 
 type Check = (value: unknown) => boolean;
 type Fields<T> = Record<keyof T, Check>;
@@ -113,8 +113,9 @@ export async function writeJournal(journal: Journal, pace: Pace): Promise<string
   const head = { format: FORMAT, version: VERSION, ...only(PART_LABEL, journal) };
   const members = Object.entries(head).map(([name, value]) => `"${name}": ${JSON.stringify(value)}`);
   for (const name of TABLE_NAMES) {
-    const lines = await pace.map<object, string>(
+    const lines = await mapPaced<object, string>(
       journal[name],
+      pace,
       (row) => `\n${JSON.stringify(only(TABLES[name], row))}`,
     );
     members.push(`"${name}": [${lines.join(',')}]`);
@@ -154,7 +155,7 @@ export async function readJournal(json: Json, pace: Pace): Promise<Journal> {
   for (const name of TABLE_NAMES) {
     const [rows, fits] = [json[name], shaped(TABLES[name])];
     if (!Array.isArray(rows)) throw damaged;
-    const kept = await pace.map(rows, (row) => {
+    const kept = await mapPaced(rows, pace, (row) => {
       if (!fits(row)) throw damaged;
       return only(TABLES[name], row);
     });

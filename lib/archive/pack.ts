@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import JSZip from 'jszip';
 import { chunk } from '@/lib/base/collections';
+import { createPace, stretchOf, type Pace } from '@/lib/base/pacing';
 import { picturePath } from '@/lib/photos/pictures';
 import type { Services } from '@/lib/services';
 import { CHECKSUMS_FILE, JOURNAL_FILE, type Task } from './format';
 import { writeJournal } from './journalJson';
-import { createPace, type Pace } from './pace';
 import type { ExportPlan, Part } from './plan';
 
 interface Packing extends Task {
@@ -17,21 +17,18 @@ interface Packing extends Task {
 const READ = 0.4;
 
 // On a phone jszip never yields to the screen by itself, so its stream is paused between slices.
-const pour = (zip: JSZip, { write, onProgress }: Packing, pace: Pace) =>
+const pour = (zip: JSZip, write: Packing['write'], pace: Pace) =>
   new Promise<void>((resolve, reject) => {
     const stream = zip.generateInternalStream({ type: 'uint8array' });
     stream.on('error', reject).on('end', resolve);
     stream.on('data', (piece, { percent }) => {
+      stream.pause();
       try {
         write(piece);
+        pace(percent / 100).then(() => stream.resume(), reject);
       } catch (error) {
-        stream.pause();
-        return reject(error);
+        reject(error);
       }
-      if (!pace.isDue()) return;
-      stream.pause();
-      onProgress?.(READ + ((1 - READ) * percent) / 100);
-      pace.rest().then(() => stream.resume(), reject);
     });
     stream.resume();
   });
@@ -43,7 +40,7 @@ export async function packPart(
   { journal }: Part,
   packing: Packing,
 ): Promise<void> {
-  const pace = createPace(packing.signal);
+  const pace = createPace({ signal: packing.signal });
   const zip = new JSZip();
   const checksums: string[] = [];
   // A zip's dates are local time, and jszip writes them as UTC.
@@ -59,7 +56,7 @@ export async function packPart(
 
   const batches = chunk(journal.pictures, 4);
   for (const [index, batch] of batches.entries()) {
-    await pace.rest();
+    await pace();
     packing.onProgress?.((READ * index) / batches.length);
     await Promise.all(
       batch.map(async ({ id, file, smallFile }) => {
@@ -70,6 +67,6 @@ export async function packPart(
   }
 
   zip.file(CHECKSUMS_FILE, new TextEncoder().encode(checksums.join('')), { date });
-  await pour(zip, packing, pace);
+  await pour(zip, packing.write, stretchOf(createPace(packing), READ, 1));
   packing.onProgress?.(1);
 }

@@ -1,5 +1,6 @@
 import { chunk, groupBy } from '@/lib/base/collections';
 import { calendarDate } from '@/lib/base/dates';
+import { createPace, mapPaced, type Pace } from '@/lib/base/pacing';
 import type { Photo, Place, Review, Stored } from '@/lib/base/types';
 import type { Reader } from '@/lib/db/database';
 import { readWhere, type Table } from '@/lib/db/table';
@@ -9,7 +10,6 @@ import { pictureFiles } from '@/lib/photos/store';
 import type { Services } from '@/lib/services';
 import { createNamer } from './fileNames';
 import { MEGABYTE, type ArchivedPicture, type Journal } from './format';
-import { createPace, type Pace } from './pace';
 import { readableFiles } from './readable';
 
 // jszip holds a whole part in memory, and the one before it may not have been collected yet.
@@ -54,7 +54,7 @@ async function readTables(db: Reader, pace: Pace) {
       const page = await readWhere(db, table, `id > ? AND ${condition} ORDER BY id LIMIT ${ROWS_A_PAGE}`, [after]);
       rows.push(...page);
       if (page.length < ROWS_A_PAGE) return rows;
-      await pace.rest();
+      await pace();
     }
   }
   return {
@@ -75,7 +75,7 @@ async function readTables(db: Reader, pace: Pace) {
 async function weigh({ files }: Services, pictures: Picture[], pace: Pace) {
   const weighed = new Map<string, Picture & { bytes: number }>();
   for (const batch of chunk(pictures, 50)) {
-    await pace.rest();
+    await pace();
     await Promise.all(
       batch.map(async (picture) => {
         const [full, small] = await Promise.all(pictureFiles(picture.id).map((path) => files.size(path)));
@@ -109,7 +109,7 @@ export async function planExport(
   services: Services,
   { signal, partBytes = PART_BYTES }: { signal?: AbortSignal; partBytes?: number } = {},
 ): Promise<ExportPlan> {
-  const pace = createPace(signal);
+  const pace = createPace({ signal });
   const tables = await services.db.write((tx) => readTables(tx, pace));
   const present = await weigh(services, tables.pictures, pace);
   const places = byId(tables.places);
@@ -117,7 +117,7 @@ export async function planExport(
   const nameFolder = createNamer();
   let missingPhotos = 0;
 
-  const meals = await pace.map(tables.reviews.sort(oldestFirst), (review): PlannedMeal[] => {
+  const meals = await mapPaced(tables.reviews.sort(oldestFirst), pace, (review): PlannedMeal[] => {
     const place = places.get(review.placeId);
     if (!place) return [];
     const meal: PlannedMeal = { review, place, photos: [], pictures: [], folder: '' };

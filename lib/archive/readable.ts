@@ -1,11 +1,11 @@
 // The files that are for people and for other programs. Restore reads none of them.
 import { groupBy } from '@/lib/base/collections';
+import { mapPaced, type Pace } from '@/lib/base/pacing';
 import { t } from '@/locales';
 import { csvFile, csvLine, type Cell } from './csv';
 import { createNamer } from './fileNames';
 import type { Rows } from './format';
 import { kmlFile } from './kml';
-import type { Pace } from './pace';
 import type { PlannedMeal } from './plan';
 
 const COLUMNS = {
@@ -27,7 +27,7 @@ async function mealsCsv(parts: PlannedMeal[][], pace: Pace): Promise<string> {
   const names = Object.keys(COLUMNS) as (keyof typeof COLUMNS)[];
   const lines = [[csvLine(names.map((name) => t(`archive.columns.${name}`)))]];
   for (const [index, meals] of parts.entries()) {
-    lines.push(await pace.map(meals, (meal) => csvLine(names.map((name) => COLUMNS[name](meal, index + 1)))));
+    lines.push(await mapPaced(meals, pace, (meal) => csvLine(names.map((name) => COLUMNS[name](meal, index + 1)))));
   }
   return csvFile(lines.flat());
 }
@@ -38,7 +38,7 @@ export async function readableFiles(parts: PlannedMeal[][], rows: Rows, pace: Pa
   const nameFile = createNamer();
   const encoder = new TextEncoder();
 
-  const maps = await pace.map(rows.lists, (list) => {
+  const maps = await mapPaced(rows.lists, pace, (list) => {
     const entries = entriesOf.get(list.id)?.sort((a, b) => a.addedAt - b.addedAt) ?? [];
     const placemarks = entries.flatMap((entry) => {
       const place = places.get(entry.placeId);

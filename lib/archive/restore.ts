@@ -1,5 +1,6 @@
 import { chunk } from '@/lib/base/collections';
 import { isUserError, throwIfCancelled, UserError } from '@/lib/base/errors';
+import { createPace, type Pace } from '@/lib/base/pacing';
 import { putRecords, readByIds } from '@/lib/db/table';
 import type { PickedDocument } from '@/lib/device/documents';
 import { changePictureFiles } from '@/lib/photos/cleanUp';
@@ -8,7 +9,6 @@ import { picturePath, picturesTable, type Picture } from '@/lib/photos/pictures'
 import type { Services } from '@/lib/services';
 import type { PartLabel, Task } from './format';
 import { COUNTED, mergeJournal, type Merged } from './merge';
-import { createPace, type Pace } from './pace';
 import { openArchive, type Archive } from './unpack';
 
 export interface Restored {
@@ -49,7 +49,7 @@ async function unpackPictures({ files }: Services, { journal, readPhoto }: Archi
 
 /** Whole or not at all. */
 async function restorePart(services: Services, document: PickedDocument, restoring: Restoring) {
-  const pace = createPace(restoring.signal);
+  const pace = createPace({ signal: restoring.signal });
   const archive = await openArchive(document, restoring.digest, pace);
   const { exportedAt, part, parts, ...rows } = archive.journal;
 

@@ -1,10 +1,10 @@
 import JSZip from 'jszip';
 import { UserError } from '@/lib/base/errors';
+import type { Pace } from '@/lib/base/pacing';
 import { readZipEntry } from '@/lib/base/zipEntries';
 import type { PickedDocument } from '@/lib/device/documents';
 import { CHECKSUMS_FILE, JOURNAL_FILE, MEGABYTE, type Digest, type Journal } from './format';
 import { openJournal, readJournal } from './journalJson';
-import type { Pace } from './pace';
 
 // Each is far above anything that Export writes.
 const MOST_MEGABYTES = { archive: 200, text: 100, photo: 20 };
@@ -50,7 +50,7 @@ export async function openArchive(document: PickedDocument, digest: Digest, pace
   const decoder = new TextDecoder();
 
   async function read(name: string, mostMegabytes: number): Promise<Uint8Array> {
-    await pace.rest();
+    await pace();
     const entry = entries.get(comparable(name)) ?? damaged();
     return (await readZipEntry(entry, mostMegabytes * MEGABYTE).catch(damaged)) ?? damaged();
   }

@@ -1,5 +1,6 @@
 import type JSZip from 'jszip';
 import { joinBytes } from './bytes';
+import { createPace } from './pacing';
 
 declare module 'jszip' {
   // Documented, but missing from the package's types.
@@ -13,12 +14,15 @@ export const readZipEntry = (entry: JSZip.JSZipObject, mostBytes: number): Promi
   new Promise((resolve, reject) => {
     const pieces: Uint8Array[] = [];
     let length = 0;
+    const pace = createPace({});
     const stream = entry.internalStream('uint8array');
+    // On a phone jszip never yields to the screen by itself.
     stream.on('data', (piece) => {
-      length += piece.length;
-      if (length <= mostBytes) return pieces.push(piece);
       stream.pause();
-      resolve(null);
+      length += piece.length;
+      pieces.push(piece);
+      if (length > mostBytes) resolve(null);
+      void pace().then(() => length <= mostBytes && stream.resume());
     });
     stream.on('error', reject).on('end', () => resolve(joinBytes(pieces)));
     stream.resume();

@@ -1,7 +1,4 @@
-export interface Dimensions {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/lib/base/geometry';
 
 /** The most that a copy may measure. Nothing is ever enlarged. */
 export interface JpegSize {
@@ -12,7 +9,7 @@ export interface JpegSize {
   quality: number;
 }
 
-export interface Jpeg extends Dimensions {
+export interface Jpeg extends Size {
   bytes: Uint8Array;
 }
 
@@ -22,7 +19,7 @@ export type Reencode = (uri: string, sizes: readonly JpegSize[]) => Promise<Jpeg
 /** The file itself is at fault, so trying again will not help. */
 export class NotAnImage extends Error {}
 
-export function fitWithin({ width, height }: Dimensions, { longestSide, pixels = Infinity }: JpegSize): Dimensions {
+export function fitWithin({ width, height }: Size, { longestSide, pixels = Infinity }: JpegSize): Size {
   const scale = Math.min(1, longestSide / Math.max(width, height), Math.sqrt(pixels / (width * height)));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }

@@ -1,8 +1,9 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { fitWithin, NotAnImage, type Dimensions, type Jpeg, type Reencode } from './jpegSizes';
+import type { Size } from '@/lib/base/geometry';
+import { fitWithin, NotAnImage, type Jpeg, type Reencode } from './jpegSizes';
 
-async function render(source: string | ImageRef, resizes: Dimensions[] = []): Promise<ImageRef> {
+async function render(source: string | ImageRef, resizes: Size[] = []): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
     for (const size of resizes) context.resize(size);
@@ -13,7 +14,7 @@ async function render(source: string | ImageRef, resizes: Dimensions[] = []): Pr
 }
 
 /** Android samples only four pixels when it shrinks, so a step of much more than half would come out grainy. */
-function stepsDown(from: Dimensions, to: Dimensions): Dimensions[] {
+function stepsDown(from: Size, to: Size): Size[] {
   if (from.width <= to.width * 2.2) return [to];
   const half = { width: Math.ceil(from.width / 2), height: Math.ceil(from.height / 2) };
   return [half, ...stepsDown(half, to)];

@@ -1,6 +1,6 @@
+import { mapPaced, type Pace } from '@/lib/base/pacing';
 import { validPin } from '@/lib/map/coordinates';
 import { plainText } from './markup';
-import { forEachPaced, type Pace } from './pacing';
 import { checkCount, checkDepth, damaged, otherKind, type Placemark, type Reading } from './reading';
 
 type Fields = Record<string, unknown>;
@@ -68,7 +68,7 @@ export async function readGeoJson(json: string, reading: Reading, pace: Pace): P
   const features = isObject(root) && (root.type === 'Feature' ? [root] : root.features);
   if (!Array.isArray(features)) throw otherKind();
   checkCount(reading.placemarks.length + features.length);
-  await forEachPaced(features, pace, (feature) => {
+  await mapPaced(features, pace, (feature) => {
     checkNesting(feature, 3);
     reading.placemarks.push(placemarkOf(feature));
   });

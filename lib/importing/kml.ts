@@ -1,6 +1,6 @@
+import type { Pace } from '@/lib/base/pacing';
 import { validPin } from '@/lib/map/coordinates';
 import { plainText } from './markup';
-import type { Pace } from './pacing';
 import { checkCount, hasPin, otherKind, type Placemark, type Reading } from './reading';
 import { walkXml, type Element } from './xml';
 

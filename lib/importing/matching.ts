@@ -2,6 +2,7 @@ import { limits } from '@/constants/limits';
 import { chunk } from '@/lib/base/collections';
 import { isUnreachable, throwIfCancelled } from '@/lib/base/errors';
 import { derivedId } from '@/lib/base/ids';
+import { createPace, mapPaced, stretchOf, type Job, type Pace } from '@/lib/base/pacing';
 import { clip, fold, tidy } from '@/lib/base/text';
 import type { LatLng, Place, PlaceFacts } from '@/lib/base/types';
 import type { Reader } from '@/lib/db/database';
@@ -12,7 +13,6 @@ import { ownPlace, placeFrom } from '@/lib/places/records';
 import { IS_IN_USE } from '@/lib/reviews/placeSummaries';
 import type { Services } from '@/lib/services';
 import { t } from '@/locales';
-import { createPace, forEachPaced, stretchOf, type Job, type Pace } from './pacing';
 import { createPlaceFinder, MATCH_METRES, type PlaceFinder } from './placeFinder';
 import { hasPin, type Placemark } from './reading';
 
@@ -76,7 +76,7 @@ async function readJournalPlaces(db: Reader, pace: Pace) {
 
 async function fetchCandidates(services: Services, placemarks: readonly Placemark[], pace: Pace, signal?: AbortSignal) {
   const cells = new Set<number>();
-  await forEachPaced(placemarks.filter(hasPin), stretchOf(pace, 0, 0), ({ position }) =>
+  await mapPaced(placemarks.filter(hasPin), stretchOf(pace, 0, 0), ({ position }) =>
     cellsNear(position, MATCH_METRES).forEach((cell) => cells.add(cell)),
   );
   const finder = createPlaceFinder<PlaceFacts>();
@@ -88,7 +88,7 @@ async function fetchCandidates(services: Services, placemarks: readonly Placemar
   for (const [index, step] of steps.entries()) {
     const stretch = stretchOf(pace, index / steps.length, (index + 1) / steps.length);
     await stretch(0);
-    await forEachPaced(await fetchCells(services, step, signal), stretch, finder.add);
+    await mapPaced(await fetchCells(services, step, signal), stretch, finder.add);
   }
   return finder;
 }
@@ -123,7 +123,7 @@ export async function matchPlacemarks(
   }
 
   const matches: Match[] = [];
-  await forEachPaced(placemarks, stretchOf(pace, catalogue ? 0.7 : 0, 1), (placemark) => {
+  await mapPaced(placemarks, stretchOf(pace, catalogue ? 0.7 : 0, 1), (placemark) => {
     const place = hasPin(placemark) ? placeFor(placemark, placemark.position) : null;
     const kept = place && journal.byId.get(place.id);
     matches.push({ placemark, place: kept ?? place, known: Boolean(kept) });

@@ -1,11 +1,11 @@
 import JSZip from 'jszip';
 import { crc32 } from '@/lib/base/crc32';
 import { isUserError, UserError } from '@/lib/base/errors';
+import { createPace, stretchOf, type Job, type Pace } from '@/lib/base/pacing';
 import { readZipEntry } from '@/lib/base/zipEntries';
 import type { PickedDocument } from '@/lib/device/documents';
 import { readGeoJson } from './geoJson';
 import { readKml } from './kml';
-import { createPace, stretchOf, type Job, type Pace } from './pacing';
 import { checkSize, damaged, MOST_BYTES, otherKind, tooLarge, type Reading } from './reading';
 import { listZip } from './zipDirectory';
 

@@ -1,8 +1,8 @@
 import { chunk } from '@/lib/base/collections';
+import { createPace, type Job } from '@/lib/base/pacing';
 import { addToList } from '@/lib/lists/entries';
 import type { Services } from '@/lib/services';
 import type { Match } from './matching';
-import { createPace, type Job } from './pacing';
 
 const PLACES_A_STEP = 400;
 

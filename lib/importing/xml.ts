@@ -1,5 +1,5 @@
+import type { Pace } from '@/lib/base/pacing';
 import { decodeEntities } from './markup';
-import type { Pace } from './pacing';
 import { checkDepth, damaged } from './reading';
 
 export interface Element {

@@ -1,19 +1,11 @@
+import { clamp, type Point, type Size } from '@/lib/base/geometry';
 import type { LatLng } from '@/lib/base/types';
 
-/** Web Mercator, with the world one unit square. `x` runs on past 0 and 1, so that panning meets no seam. */
-export interface Point {
-  x: number;
-  y: number;
-}
+// Web Mercator, with the world one unit square. `x` runs on past 0 and 1, so that panning meets no seam.
 
 /** The point in the middle of the map, and how closely it is seen. */
 export interface Camera extends Point {
   zoom: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 export const TILE_SIZE = 256;
@@ -25,11 +17,6 @@ export const OVERSCAN = 160;
 
 const MAX_LATITUDE = 85.0511287798;
 const RADIANS = Math.PI / 180;
-
-export function clamp(value: number, low: number, high: number): number {
-  'worklet';
-  return Math.min(high, Math.max(low, value));
-}
 
 /** The width of the whole world on screen. */
 export function worldSize(zoom: number): number {

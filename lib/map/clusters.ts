@@ -1,4 +1,5 @@
-import { MAX_ZOOM, worldSize, type Point } from './camera';
+import type { Point } from '@/lib/base/geometry';
+import { MAX_ZOOM, worldSize } from './camera';
 
 /** Stands on its first member's spot. One member makes a plain pin. */
 export interface Cluster<T> extends Point {

@@ -1,4 +1,5 @@
-import { worldSize, type Point } from './camera';
+import type { Point } from '@/lib/base/geometry';
+import { worldSize } from './camera';
 import type { Cluster } from './clusters';
 
 /** A pin stands on its spot with its label beneath. A cluster's disc is centred on its spot. */

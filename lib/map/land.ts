@@ -1,4 +1,5 @@
-import { project, type Point } from './camera';
+import type { Point } from '@/lib/base/geometry';
+import { project } from './camera';
 import { COASTS } from './coasts';
 
 let outlines: Point[][] | undefined;

@@ -1,4 +1,5 @@
-import { isInView, nearestCopy, OVERSCAN, type Camera, type Point, type Size } from './camera';
+import type { Point, Size } from '@/lib/base/geometry';
+import { isInView, nearestCopy, OVERSCAN, type Camera } from './camera';
 import { markerLevel, type Cluster } from './clusters';
 import { labelWidths } from './labels';
 

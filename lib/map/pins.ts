@@ -1,11 +1,12 @@
 import { groupBy } from '@/lib/base/collections';
+import type { Point } from '@/lib/base/geometry';
 import type { LatLng, Place, PlaceFacts, VerdictFilter } from '@/lib/base/types';
 import type { Reader } from '@/lib/db/database';
 import { pinOf } from '@/lib/places/distance';
 import { isOpenNow } from '@/lib/places/openState';
 import { readPlace } from '@/lib/places/records';
 import { readPlaceSummaries, type PlaceSummary } from '@/lib/reviews/placeSummaries';
-import { project, type Point } from './camera';
+import { project } from './camera';
 
 /** In the order in which they win a crowded spot or a label. */
 export const PIN_KINDS = ['gem', 'listed', 'disappointment', 'other', 'closed'] as const;

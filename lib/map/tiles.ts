@@ -1,4 +1,5 @@
-import { TILE_SIZE, worldSize, type Camera, type Point, type Size } from './camera';
+import type { Point, Size } from '@/lib/base/geometry';
+import { TILE_SIZE, worldSize, type Camera } from './camera';
 
 /** Like a point's, `x` runs on past the world's edges. */
 export interface Tile {

@@ -1,8 +1,8 @@
 import { limits } from '@/constants/limits';
+import { clamp, type Point, type Size } from '@/lib/base/geometry';
 import type { LatLng } from '@/lib/base/types';
 import { metresBetween } from '@/lib/places/distance';
 import {
-  clamp,
   isInView,
   MAX_ZOOM,
   MIN_ZOOM,
@@ -13,8 +13,6 @@ import {
   unproject,
   worldSize,
   type Camera,
-  type Point,
-  type Size,
 } from './camera';
 
 /** How much of the map's top and bottom is covered by other things. */

@@ -1,9 +1,6 @@
 // These run inside gestures, on a phone's UI thread.
 
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '@/lib/base/geometry';
 
 export interface Grid {
   tile: number;

@@ -1,6 +1,6 @@
 // These run inside gestures, on a phone's UI thread. Points are measured from the middle of the screen.
-import type { Dimensions } from '@/lib/device/jpegSizes';
-import type { Point } from './gridLayout';
+
+import type { Point, Size } from '@/lib/base/geometry';
 
 export interface Zoom extends Point {
   scale: number;
@@ -16,7 +16,7 @@ export function zoomAbout(zoom: Zoom, focus: Point, scale: number): Zoom {
 }
 
 /** The nearest zoom that leaves no needless gap at an edge. `shape` is the photo's width over its height. */
-export function withinBounds(zoom: Zoom, screen: Dimensions, shape: number): Zoom {
+export function withinBounds(zoom: Zoom, screen: Size, shape: number): Zoom {
   'worklet';
   const scale = Math.min(MOST_ZOOM, Math.max(1, zoom.scale));
   const { x, y } = zoomAbout(zoom, { x: 0, y: 0 }, scale);

@@ -1,5 +1,5 @@
-import { breathe } from '@/lib/base/async';
-import { throwIfCancelled } from '@/lib/base/errors';
+import { breathe } from './async';
+import { throwIfCancelled } from './errors';
 
 const SLICE_MS = 16;
 
@@ -10,11 +10,11 @@ export interface Job {
 }
 
 /** Called often during long work, with the share that is done. Once a frame's time is used, it lets the screen draw. */
-export type Pace = (share: number) => Promise<void>;
+export type Pace = (share?: number) => Promise<void>;
 
 export function createPace({ signal, onProgress }: Job): Pace {
   let sliceStart = performance.now();
-  return async (share) => {
+  return async (share = 0) => {
     if (performance.now() - sliceStart >= SLICE_MS) {
       onProgress?.(share);
       await breathe();
@@ -27,14 +27,16 @@ export function createPace({ signal, onProgress }: Job): Pace {
 /** The pace of a step that makes up one stretch of the whole. */
 export const stretchOf =
   (pace: Pace, from: number, to: number): Pace =>
-  (share) =>
+  (share = 0) =>
     pace(from + (to - from) * share);
 
 const ITEMS_A_CHECK = 100;
 
-export async function forEachPaced<T>(items: readonly T[], pace: Pace, visit: (item: T) => void): Promise<void> {
-  for (let index = 0; index < items.length; index++) {
-    if (index % ITEMS_A_CHECK === 0) await pace(index / items.length);
-    visit(items[index]);
+export async function mapPaced<T, U>(items: readonly T[], pace: Pace, convert: (item: T) => U): Promise<U[]> {
+  const results: U[] = [];
+  for (const item of items) {
+    if (results.length % ITEMS_A_CHECK === 0) await pace(results.length / items.length);
+    results.push(convert(item));
   }
+  return results;
 }
