@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, readdirSync, renameSync } from 'node:fs';
 import { resolve } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
+import type { Pixels } from '@/lib/photos/pixels/image';
 import { corpusPath, hasCorpus } from './corpus';
 import { seededRandom } from './random';
 
@@ -17,8 +18,15 @@ export async function photoFile(name: string, draw: () => Sharp | Promise<Sharp>
   return path;
 }
 
+export async function pixelsOf(image: Sharp): Promise<Pixels> {
+  const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return { width: info.width, height: info.height, data: new Uint8Array(data) };
+}
+
+export const imageOf = ({ data, width, height }: Pixels): Sharp => sharp(data, { raw: { width, height, channels: 4 } });
+
 /** The hue of the cloth in plate number `index`, by which a test tells one photo from another. */
-export const clothHue = (index: number): number => (index * 77) % 360;
+export const clothHue = (index: number): number => (index * 78.75) % 360;
 
 /** A plate of something on a plain cloth. */
 export function plate(index: number, width = 1200, height = 900): Sharp {

@@ -1,4 +1,5 @@
 export * from './Appearance';
+export * from './inks';
 export * from './metrics';
 export * from './palettes';
 export * from './typography';

@@ -12,3 +12,13 @@ export function createLane(): Lane {
     return result;
   };
 }
+
+/** Starts the work on the first call and shares its result. After a failure the next call starts it again. */
+export function memoised<T>(work: () => Promise<T>): () => Promise<T> {
+  let result: Promise<T> | undefined;
+  return () =>
+    (result ??= work().catch((error: unknown) => {
+      result = undefined;
+      throw error;
+    }));
+}

@@ -46,3 +46,6 @@ export function grownWithin(rect: Rect, margin: number, bounds: Size): Rect {
   const bottom = clamp(Math.ceil(rect.y + rect.height + margin), y, bounds.height);
   return { x, y, width: right - x, height: bottom - y };
 }
+
+export const turnedSize = ({ width, height }: Size, quarterTurns: number): Size =>
+  quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
