@@ -1,5 +1,4 @@
 import { limits } from '@/constants/limits';
-import { explain } from '@/lib/base/explain';
 import { intake } from '@/lib/boot/intake';
 import { services } from '@/lib/boot/services';
 import { saveToCameraRoll } from '@/lib/device/cameraRoll';
@@ -11,6 +10,7 @@ import { roomForPhotos } from '@/lib/reviews/draft';
 import { t } from '@/locales';
 import { dispatchDraft, useDraftStore } from '@/stores/draftStore';
 import { confirm, notify, offerSettings, showError, snack } from '@/stores/promptStore';
+import { sayingFailuresOnce } from './sayingFailuresOnce';
 
 const currentDraft = () => useDraftStore.getState().draft;
 
@@ -21,24 +21,15 @@ function removeFromDraft(pictureIds: readonly string[]): void {
   if (photos.length > 0) dispatchDraft({ type: 'removePhotos', ids: photos.map(({ id }) => id) });
 }
 
-let lastFailure: string | null = null;
-
 /** Works through what has arrived, then names all that could not be read in one sheet. */
-export async function finishArrivals(): Promise<void> {
-  try {
-    await intake().work();
-    const { pictureIds, names } = await dropUnreadable(services());
-    removeFromDraft(pictureIds);
-    lastFailure = null;
-    const count = names.length;
-    if (count > 0)
-      void notify(t('photos.unreadableTitle', { count }), t('photos.unreadable', { count, names: names.join(', ') }));
-  } catch (error) {
-    // The photos wait for the next try, which need not say the same thing again.
-    if (explain(error) !== lastFailure) void showError(error);
-    lastFailure = explain(error);
-  }
-}
+export const finishArrivals = sayingFailuresOnce(async () => {
+  await intake().work();
+  const { pictureIds, names } = await dropUnreadable(services());
+  removeFromDraft(pictureIds);
+  const count = names.length;
+  if (count > 0)
+    void notify(t('photos.unreadableTitle', { count }), t('photos.unreadable', { count, names: names.join(', ') }));
+});
 
 async function addToDraft(reviewId: string, picked: readonly PickedPhoto[]): Promise<void> {
   const draft = currentDraft();

@@ -9,7 +9,8 @@ function find(id: string) {
   return draft && position >= 0 ? { draft, position, isCover: draft.coverPhotoId === id } : null;
 }
 
-export const editPhoto = (id: string): void => router.navigate({ pathname: '/compose/photo', params: { id } });
+export const editPhoto = (photo: string): void =>
+  router.navigate({ pathname: '/compose/photo', params: { id: find(photo)?.draft.reviewId, photo } });
 
 export const makeCover = (id: string): void => dispatchDraft({ type: 'setCover', id });
 

@@ -8,11 +8,13 @@ import { downloadAllPictures } from '@/lib/sync/downloads';
 import { t } from '@/locales';
 import { confirm } from '@/stores/promptStore';
 import { finishArrivals } from './addingPhotos';
+import { finishRenders } from './savingEdits';
 import type { ArchiveTask, Step } from './useArchiveTask';
 
 async function prepare(step: Step): Promise<ExportPlan> {
   step(t('archive.export.finishing'));
   await finishArrivals();
+  await finishRenders();
 
   const { onProgress, signal } = step(t('archive.export.fetching'));
   // Whatever could not be fetched is counted by the plan, and asked about below.

@@ -1,16 +1,18 @@
 import { useEffect } from 'react';
+import { forgetLeftovers } from '@/lib/boot/leftovers';
 import { services } from '@/lib/boot/services';
-import { forgetSharedZips } from '@/lib/device/shareZip';
 import { cleanUpPictures, GRACE_MS } from '@/lib/photos/cleanUp';
+import { closePicture } from '@/lib/photos/editing/opening';
 import { finishArrivals } from './addingPhotos';
+import { finishRenders } from './savingEdits';
 import { useForeground } from './useForeground';
 
 /** Carries on with photos that were still being added or edited, and removes the files that nothing refers to. */
 export function usePictureUpkeep(): void {
-  useForeground(finishArrivals);
-
   useEffect(() => {
-    forgetSharedZips();
+    forgetLeftovers();
+    // The app may have been ended with the editor open.
+    closePicture(services()).catch(console.warn);
     const cleanUpSoon = () => setTimeout(() => cleanUpPictures(services()).catch(console.warn), GRACE_MS);
     let timer = cleanUpSoon();
     const stopWatching = services().db.onChange((changes) => {
@@ -23,4 +25,7 @@ export function usePictureUpkeep(): void {
       stopWatching();
     };
   }, []);
+
+  useForeground(finishArrivals);
+  useForeground(finishRenders);
 }

@@ -9,7 +9,6 @@ import { PhotoImage } from '@/components/photos/PhotoImage';
 import { PhotosStep } from '@/components/photos/PhotosStep';
 import { plate } from '@/dev/testPhotos';
 import { addFromCamera, addFromLibrary, addInterrupted, finishArrivals } from '@/hooks/addingPhotos';
-import { pickAvatar } from '@/hooks/pickAvatar';
 import { openServices, services } from '@/lib/boot/services';
 import { picturePath } from '@/lib/photos/pictures';
 import { startDraft } from '@/lib/reviews/drafts';

@@ -91,7 +91,7 @@ export function PhotosStep() {
 
 const useStyles = themedStyles((c) => ({
   step: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingTop: space.wide },
   hint: { paddingTop: space.wide },
   adding: {
     flexDirection: 'row',

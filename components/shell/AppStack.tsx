@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { InkPress } from '@/components/photos/editor/InkPress';
 import { Dormant } from '@/components/ui/Dormant';
 import { SheetHost } from '@/components/ui/prompts/SheetHost';
 import { SnackHost } from '@/components/ui/prompts/SnackHost';
@@ -25,6 +26,7 @@ export function AppStack() {
   }, [colors, dark]);
   return (
     <ThemeProvider value={navigationTheme}>
+      <InkPress />
       <UnderSheets>
         <Stack screenOptions={{ headerShown: false }} />
       </UnderSheets>

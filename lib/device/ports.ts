@@ -19,3 +19,9 @@ export interface KeyValueStore {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
 }
+
+/** An image that exists only to be drawn or re-encoded. */
+export interface ScratchImage {
+  uri: string;
+  release(): void;
+}

@@ -1,28 +1,37 @@
-import { fitWithin, type Jpeg, type JpegSize } from './jpegSizes';
+import { turnedSize } from '@/lib/base/geometry';
+import { newCanvas } from './canvas';
+import { fitWithin, type Framing, type Jpeg, type JpegSize } from './jpegSizes';
 import { serveJobs } from './workerJobs';
 
-function shrink(source: ImageBitmap | OffscreenCanvas, size: JpegSize): OffscreenCanvas {
+function shrink(source: ImageBitmap | OffscreenCanvas, size: JpegSize, turns: number): OffscreenCanvas {
   const { width, height } = fitWithin(source, size);
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
-  if (!context) throw new Error('No canvas to draw on.');
+  const context = newCanvas(turnedSize({ width, height }, turns));
+  const { canvas } = context;
   // JPEG has no transparency, and would show it as black.
   context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
-  context.drawImage(source, 0, 0, width, height);
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.translate(canvas.width / 2, canvas.height / 2);
+  context.rotate((turns * Math.PI) / 2);
+  context.drawImage(source, -width / 2, -height / 2, width, height);
   return canvas;
 }
 
 /** Null if the file is not an image. */
-async function reencode(uri: string, sizes: readonly JpegSize[]): Promise<Jpeg[] | null> {
-  const bitmap = await createImageBitmap(await (await fetch(uri)).blob()).catch(() => null);
+async function reencode(
+  uri: string,
+  sizes: readonly JpegSize[],
+  { crop, turns = 0 }: Partial<Framing> = {},
+): Promise<Jpeg[] | null> {
+  const file = await (await fetch(uri)).blob();
+  const decoding = crop ? createImageBitmap(file, crop.x, crop.y, crop.width, crop.height) : createImageBitmap(file);
+  const bitmap = await decoding.catch(() => null);
   if (!bitmap) return null;
   const canvases: OffscreenCanvas[] = [];
   try {
     const jpegs: Jpeg[] = [];
     for (const size of sizes) {
-      const canvas = shrink(canvases.at(-1) ?? bitmap, size);
+      const larger = canvases.at(-1);
+      const canvas = larger ? shrink(larger, size, 0) : shrink(bitmap, size, turns);
       canvases.push(canvas);
       const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: size.quality });
       jpegs.push({ bytes: new Uint8Array(await blob.arrayBuffer()), width: canvas.width, height: canvas.height });
