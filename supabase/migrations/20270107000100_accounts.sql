@@ -21,7 +21,16 @@ grant select, insert (id, handle, display_name), update (handle, display_name, a
   on public.users to authenticated;
 grant all on public.users to service_role;
 
-create policy "Signed-in people see profiles" on public.users for select to authenticated using (true);
+-- False once the account is deleted, though its token has not yet expired.
+create function private.has_login() returns boolean
+language sql stable security definer set search_path = '' as $$
+  select exists (select from auth.users where id = auth.uid())
+$$;
+revoke all on function private.has_login from public;
+grant execute on function private.has_login to authenticated;
+
+create policy "Signed-in people see profiles" on public.users for select to authenticated
+  using ((select private.has_login()));
 create policy "People claim their own profile" on public.users for insert to authenticated
   with check (id = (select auth.uid()));
 create policy "People edit their own profile" on public.users for update to authenticated
