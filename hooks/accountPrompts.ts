@@ -2,6 +2,7 @@ import { readAccounts } from '@/lib/account/records';
 import type { AskToShare } from '@/lib/boot/accountEntry';
 import { signOut } from '@/lib/boot/accountExit';
 import { erasePhone } from '@/lib/boot/accountRemoval';
+import { emptyCaches } from '@/lib/boot/leftovers';
 import { services } from '@/lib/boot/services';
 import { isAllSynced } from '@/lib/sync/status';
 import { t } from '@/locales';
@@ -46,6 +47,7 @@ export async function offerErase(): Promise<void> {
   if (!(await confirm({ title: t('account.erase.title'), body, action: t('account.erase.confirm'), danger: true })))
     return;
   await erasePhone(services());
+  emptyCaches();
   snack(t('account.erase.done'));
 }
 

@@ -15,6 +15,7 @@ import { goBack } from '@/hooks/goBack';
 import { useAction } from '@/hooks/useAction';
 import { withRetry } from '@/hooks/withRetry';
 import { deleteAccount } from '@/lib/boot/accountRemoval';
+import { emptyCaches } from '@/lib/boot/leftovers';
 import { services } from '@/lib/boot/services';
 import { useAccountStore } from '@/stores/accountStore';
 import { useConnectionStore } from '@/stores/connectionStore';
@@ -55,6 +56,7 @@ export function DeleteAccount() {
     const { signal } = (attempt.current = new AbortController());
     const onProgress = (done: number, total: number) => setProgress({ done, total });
     await withRetry(() => deleteAccount(services(), choice, { onProgress, signal })).finally(() => onProgress(0, 0));
+    if (erase) emptyCaches();
     if (!signal.aborted) goBack();
     void notify(t('account.delete.doneTitle'), t(`account.delete.done.${choice}`));
   });

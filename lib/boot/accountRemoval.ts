@@ -9,6 +9,7 @@ import { readById } from '@/lib/db/table';
 import { dropUnsent } from '@/lib/inbox/unsent';
 import { ensureStarterList } from '@/lib/lists/lists';
 import { changePictureFiles } from '@/lib/photos/cleanUp';
+import { forgetUnsaved } from '@/lib/photos/editing/opening';
 import { PICTURES_FOLDER } from '@/lib/photos/pictures';
 import type { Services } from '@/lib/services';
 import { withSyncPaused } from '@/lib/sync/control';
@@ -34,6 +35,7 @@ export async function erasePhone(services: Services): Promise<void> {
     });
     await files.remove(await files.list(PICTURES_FOLDER));
   });
+  await forgetUnsaved(services);
   // Deleted text stays in the file's free pages until it is rebuilt.
   await db.all('VACUUM');
 }
