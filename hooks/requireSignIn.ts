@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { createSignal } from '@/lib/base/signal';
+import { services } from '@/lib/boot/services';
 import { t } from '@/locales';
 import { useAccountStore } from '@/stores/accountStore';
 import { notify } from '@/stores/promptStore';
@@ -20,5 +21,6 @@ export async function requireSignIn(): Promise<boolean> {
       });
     });
   }
-  return status() === 'signedIn';
+  // The store hears of a sign-in a moment after its screen has closed.
+  return services().identity.accountId !== null;
 }
