@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, View, type CellRendererProps, type FlatListProps } from 'react-native';
 import { space } from '@/theme';
 import { PullToRefresh } from './PullToRefresh';
 
@@ -10,12 +10,20 @@ interface Props<T> extends Omit<FlatListProps<T>, 'onRefresh' | 'refreshing'> {
 
 const Gap = () => <View style={styles.gap} />;
 
+// In a browser a covered screen has no size. A list that believed that would lose its place.
+const Cell = ({ onLayout, onFocusCapture, style, children }: CellRendererProps<unknown>) => (
+  <View {...{ onFocusCapture, style }} onLayout={(event) => event.nativeEvent.layout.width > 0 && onLayout?.(event)}>
+    {children}
+  </View>
+);
+
 /** A long list with the app's gutter and gaps. It draws a few rows at a time, so that scrolling never stalls. */
 export function PagedList<T>({ onRefresh, contentContainerStyle, ...list }: Props<T>) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Gap}
+      CellRendererComponent={Cell}
       maxToRenderPerBatch={4}
       updateCellsBatchingPeriod={16}
       windowSize={7}
