@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Login } from './accounts';
 
 /** Fills in the sign-in screen that is showing, and waits for it to close. Earlier meals stay "Only me". */
@@ -8,11 +8,11 @@ export async function submitSignIn(page: Page, { email, password }: Login): Prom
   await field.fill(password);
   await field.press('Enter');
 
-  const welcome = page.getByText(/^Signed in as @/);
   const keepPrivate = page.getByRole('dialog').getByRole('button', { name: 'Only me' });
-  await welcome.or(keepPrivate).waitFor();
-  if (await keepPrivate.isVisible()) await keepPrivate.click();
-  await field.waitFor({ state: 'detached' });
+  await expect(async () => {
+    if (await keepPrivate.isVisible()) await keepPrivate.click({ timeout: 2_000 });
+    expect(await field.count()).toBe(0);
+  }).toPass({ intervals: [100], timeout: 30_000 });
 }
 
 /** Signs in from any screen that has the bottom bar, and ends on Home. */

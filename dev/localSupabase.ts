@@ -52,6 +52,9 @@ export async function startLocalSupabase(): Promise<LocalSupabase> {
   const run = (command: string) => execFileSync('supabase', [command], { stdio: ['ignore', 'ignore', 'inherit'] });
   if (!(await isRunning())) run('start');
   if (pointPushesAtFake(localSupabase())) ['stop', 'start'].forEach(run);
+  // The server's first requests for data can trip over each other, so one goes ahead alone.
+  const { url, anonKey } = localSupabase();
+  await (await fetch(`${url}/rest/v1/places?limit=0`, { headers: { apikey: anonKey } })).text();
   return localSupabase();
 }
 

@@ -19,9 +19,21 @@ function launch(phone: Phone) {
   engines.push(engine);
   /** Waits for the next report of that sort. */
   async function until(matches: (report: SyncReport) => unknown) {
-    for (let report = reports.shift(); !report || !matches(report); report = reports.shift()) await pause(5);
+    const deadline = Date.now() + 60_000;
+    for (let report = reports.shift(); !report || !matches(report); report = reports.shift()) {
+      if (Date.now() > deadline) throw new Error(`No report came for ${matches}`);
+      await pause(5);
+    }
   }
   return { ...engine, until };
+}
+
+/** Keeps the next upload waiting until the function returned is called. */
+function holdUpload(phone: Phone) {
+  let carryOn;
+  const held = new Promise((resolve) => (carryOn = resolve));
+  phone.network.once('/storage/', (pass) => held.then(() => pass()));
+  return carryOn;
 }
 
 test('it syncs at launch and after each change, photos and all, and then goes quiet', async () => {
@@ -33,8 +45,10 @@ test('it syncs at launch and after each change, photos and all, and then goes qu
   await engine.until(isSettled);
   expect(await a.db.all('SELECT state FROM pictures')).toEqual([{ state: 'ready' }]);
 
+  const carryOn = holdUpload(a);
   const { id } = await writeMeal(a, { photos: ['later'] });
   await engine.until(({ reviews }) => reviews.get(id) === 'syncing' && !reviews.has(earlier.id));
+  carryOn();
   await engine.until(isSettled);
   await sync(b);
   expect(await picturesOn(b, id)).toEqual(['later']);
@@ -73,13 +87,12 @@ test.each(['sync_push', '/storage/'])('it tries again by itself after %s is refu
 test('it stops saying offline as soon as a cut upload is under way again', async () => {
   const a = await openPhone();
   await writeMeal(a, { photos: ['one'] });
-  let carryOn;
-  const held = new Promise((resolve) => (carryOn = resolve));
-  a.network.once('/storage/', unreachable);
-  a.network.once('/storage/', (pass) => held.then(() => pass()));
+  a.network.on('/storage/', unreachable);
   const engine = launch(a);
   await engine.until(({ obstacle }) => obstacle === 'offline');
 
+  a.network.mend();
+  const carryOn = holdUpload(a);
   await engine.until(({ obstacle, photosToUpload }) => !obstacle && photosToUpload === 1);
 
   carryOn();

@@ -15,7 +15,9 @@ const hashOf = (form: string) => createHash('sha256').update(form).digest('hex')
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
-test('check 10: a contact with an account is suggested, and only 5-character prefixes leave the phone', async ({ newPhone }) => {
+test('check 10: a contact with an account is suggested, and only 5-character prefixes leave the phone', async ({
+  newPhone,
+}) => {
   const [a, b] = await newDiners('Alex', 'Bea');
   const digits = `491${randomInt(1e5, 1e6)}`;
   const logStart = serverLog().length;
@@ -35,14 +37,20 @@ test('check 10: a contact with an account is suggested, and only 5-character pre
 
   const { page } = await newPhone({ locale: 'en-SG', timezoneId: 'Asia/Singapore' });
   const requests: { url: string; headers: object; body: string | null }[] = [];
-  page.context().on('request', (request) => requests.push({ url: decodeURIComponent(request.url()), headers: request.headers(), body: request.postData() }));
+  page
+    .context()
+    .on('request', (request) =>
+      requests.push({ url: decodeURIComponent(request.url()), headers: request.headers(), body: request.postData() }),
+    );
   await signIn(page, a.account);
   await tap(page, 'Profile');
   await tap(page, 'Find friends');
   await tap(page, /^Singapore/);
   await field(page, 'Search countries').fill('austral');
   await page.getByRole('radio', { name: 'Australia' }).click();
-  await field(page, 'Numbers and e-mail addresses').fill(`Beatrix Quill 0${digits}\nDr Molar (02) 5550 9988 surgery@teeth.example`);
+  await field(page, 'Numbers and e-mail addresses').fill(
+    `Beatrix Quill 0${digits}\nDr Molar (02) 5550 9988 surgery@teeth.example`,
+  );
   await tap(page, 'Check contacts');
 
   await expect(button(page, /^Beatrix Quill/)).toContainText(b.person.handle);
@@ -55,11 +63,21 @@ test('check 10: a contact with an account is suggested, and only 5-character pre
 
   const hashes = [`+61${digits}`, '+61255509988', 'surgery@teeth.example'].map(hashOf);
   const lookups = requests.filter(({ url, body }) => url.endsWith('/match-contacts') && body);
-  expect(lookups.map(({ body }) => JSON.parse(body!))).toEqual([{ prefixes: hashes.map((hash) => hash.slice(0, 5)).sort() }]);
+  expect(lookups.map(({ body }) => JSON.parse(body!))).toEqual([
+    { prefixes: hashes.map((hash) => hash.slice(0, 5)).sort() },
+  ]);
 
   const everySent = JSON.stringify(requests).toLowerCase();
   const logged = serverLog().slice(logStart).toLowerCase();
-  for (const secret of ['beatrix', 'molar', digits, '55509988', '5550 9988', 'teeth.example', ...hashes.map((hash) => hash.slice(0, 10))]) {
+  for (const secret of [
+    'beatrix',
+    'molar',
+    digits,
+    '55509988',
+    '5550 9988',
+    'teeth.example',
+    ...hashes.map((hash) => hash.slice(0, 10)),
+  ]) {
     expect(everySent).not.toContain(secret);
     expect(logged).not.toContain(secret);
   }
@@ -107,9 +125,11 @@ test('find and follow a friend, read and react to their meal offline, then unfol
   await expect(button(page, 'Yum 1')).toHaveAttribute('aria-pressed', 'true');
   await expect(button(page, 'Wow')).toHaveAttribute('aria-pressed', 'false');
   await page.context().setOffline(false);
-  await expect.poll(() => serverSql('select emoji from reactions where review_id = $1', [id]), { timeout: 40_000 }).toEqual([{ emoji: 'yum' }]);
+  await expect
+    .poll(() => serverSql('select emoji from reactions where review_id = $1', [id]), { timeout: 40_000 })
+    .toEqual([{ emoji: 'yum' }]);
 
-  await tap(page, 'Who reacted: You');
+  await tap(page, 'You reacted');
   await expect(sheet(page)).toContainText(me.person.handle);
   await tap(sheet(page), 'Close');
   await expectAccessible(page);
@@ -180,7 +200,9 @@ test('follow back, remove a follower, report, block and unblock', async ({ page 
   await expectAccessible(page);
   await tap(page, 'Send report');
   await expect(text(page, 'Report sent. Thank you.')).toBeVisible();
-  expect(await serverSql('select reason, details from reports where person_id = $1', [june.id])).toEqual([{ reason: 'spam', details: 'Sells watches' }]);
+  expect(await serverSql('select reason, details from reports where person_id = $1', [june.id])).toEqual([
+    { reason: 'spam', details: 'Sells watches' },
+  ]);
 
   await tap(page, 'More about June');
   await tap(sheet(page), 'Block');

@@ -6,9 +6,10 @@ test('check 7: a KMZ of ten placemarks, one without coordinates, gives 9 importe
   const places = inventSavedPlaces(9, 1);
   const kmz = await kmzOf([...places, { name: 'Lost Tasca' }]);
   await importFile(page, 'Lisbon.kmz', kmz);
-  for (const count of ['Read: 10', 'Matched: 0', 'Manual pin: 9']) await expect(button(page, count)).toBeVisible();
+  for (const count of [/^Read .* 10$/, /^Matched .* 0$/, /^Manual pin .* 9$/])
+    await expect(button(page, count)).toBeVisible();
   await expectAccessible(page);
-  await tap(page, 'Skipped: 1');
+  await tap(page, /^Skipped .* 1$/);
   await expect(sheet(page)).toContainText('Lost TascaIt has no position');
   await page.keyboard.press('Escape');
 

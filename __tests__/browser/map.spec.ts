@@ -6,11 +6,16 @@ import { button, expect, expectAccessible, sheet, tap, test, text } from './supp
 import { apart, away, drag, givePlaces, tipOf } from './support/map';
 import { addPlaceByName, fillDetails } from './support/steps';
 
-const ALWAYS_OPEN = { timezone: 'Europe/Lisbon', hours: [1, 2, 3, 4, 5, 6, 7].map((day) => ({ day, open: '00:00', close: '00:00' })) };
+const ALWAYS_OPEN = {
+  timezone: 'Europe/Lisbon',
+  hours: [1, 2, 3, 4, 5, 6, 7].map((day) => ({ day, open: '00:00', close: '00:00' })),
+};
 const expectColour = (pin, colour) => expect(pin.locator('path')).toHaveAttribute('fill', palettes.dark[colour]);
 const scale = (page) => page.getByRole('img', { name: /^Scale/ });
 
-test('check 1: a gem with three photos, logged with no account, is on Home and is a green pin', async ({ newPhone }) => {
+test('check 1: a gem with three photos, logged with no account, is on Home and is a green pin', async ({
+  newPhone,
+}) => {
   const { page } = await newPhone({ at: LISBON });
   await tap(page, 'Log your first meal');
   await addPlaceByName(page, 'Little Olive Kitchen');
@@ -81,7 +86,8 @@ test('the map drags, coasts and zooms every way, and a pin keeps its spot down t
   expect(apart(await tipOf(pin), spot)).toBeLessThan(3);
 
   const devTools = await page.context().newCDPSession(page);
-  const touch = (type, touchPoints, timestamp?) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+  const touch = (type, touchPoints, timestamp?) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   const fingers = (reach) => [-1, 1].map((side, id) => ({ id, x: spot.x, y: spot.y + side * reach }));
   await touch('touchStart', fingers(200));
   for (let reach = 195; reach >= 50; reach -= 5) await touch('touchMove', fingers(reach));
@@ -118,6 +124,7 @@ test('a list opens fitted across the antimeridian, a cluster opens, and one spot
   ]);
   await tap(page, 'Lists');
   await tap(page, /^To try/);
+  await tap(page, 'More');
   await tap(page, 'Show on map');
   await expect(button(page, 'Tomorrow, In To try')).toBeInViewport();
   await tap(page, '3 places');

@@ -57,7 +57,6 @@ export function ImportCounts({ summary, listName }: Props) {
           {...LOOKS[group]}
           title={t(`importing.groups.${group}`)}
           caption={t(`importing.about.${group}`)}
-          label={nameOf(group)}
           trailing={<Txt variant="heading">{t('importing.count', { count: summary[group].length })}</Txt>}
           chevron
           onPress={() => show(group)}

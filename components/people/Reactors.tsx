@@ -57,7 +57,7 @@ export function Reactors({ reactions, me }: Props) {
   }
 
   return (
-    <Tap label={t('people.reactions.whoSpoken', { names })} onPress={showEveryone} style={styles.line}>
+    <Tap onPress={showEveryone} style={styles.line}>
       <View style={styles.faces}>
         {everyone.slice(0, MOST_FACES).map((person) => (
           <View key={person.id} style={styles.face}>
@@ -66,7 +66,7 @@ export function Reactors({ reactions, me }: Props) {
         ))}
       </View>
       <Txt variant="caption" numberOfLines={1} style={styles.names}>
-        {names}
+        {t('people.reactions.reacted', { names })}
       </Txt>
       <Icon name="chevron-forward" size={14} color="fgQuiet" />
     </Tap>
