@@ -188,3 +188,12 @@ test('a message that reached nobody is there again on the next try', async () =>
   await screen.findByRole('button', { name: 'Choose a friend' });
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('The brisket pho');
 });
+
+test('a place sent with a disappointment verdict is labelled as a warning', async () => {
+  const warning = { ...items[0], verdict: 'disappointment' };
+  const pages = [{ kind: warning.kind, items: [warning], next: null, unreadAfter: 0 }];
+  services().remote.rpc = async (name) => ({ data: name === 'inbox_pages' ? pages : [], error: null });
+  launch('/inbox');
+
+  expect(await screen.findByText(/^Mara says skip it/)).toBeOnTheScreen();
+});

@@ -30,12 +30,12 @@ interface Props {
 
 const VOICES_AT_FIRST = 3;
 
-function sendersInWords(recommendations: Recommendation[]): string {
+function formatSenderLine(recommendations: Recommendation[]): string {
   const senders = Array.from(groupBy(recommendations, ({ from }) => from.id).values(), ([{ from }]) => from);
   const names = namesInWords(senders);
-  return recommendations.every(({ isReply }) => isReply)
-    ? t('inbox.card.tried', { names })
-    : t('inbox.card.recommends', { names, count: senders.length });
+  if (recommendations.every(({ isReply }) => isReply)) return t('inbox.card.tried', { names });
+  const isWarning = recommendations.every(({ verdict }) => verdict === 'disappointment');
+  return t(isWarning ? 'inbox.card.warns' : 'inbox.card.recommends', { names, count: senders.length });
 }
 
 function hoursInWords(place: Place, now: Date): string | null {
@@ -63,7 +63,7 @@ export const RecommendationCard = memo(function RecommendationCard({ card, glowi
       <View style={styles.top}>
         <Tap onPress={open} style={styles.place}>
           <PlaceHeading
-            lead={dotted(sendersInWords(recommendations), timeAgo(newest.createdAt, now.getTime()))}
+            lead={dotted(formatSenderLine(recommendations), timeAgo(newest.createdAt, now.getTime()))}
             name={place.name}
             category={place.category}
             cover={recommendations.find(({ review }) => review?.cover)?.review?.cover ?? null}
