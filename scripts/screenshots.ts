@@ -1,5 +1,5 @@
-// Takes the README's screenshots: `npx tsx scripts/screenshots.ts`. It fills the demo afresh, and opens no catalogue
-// search, so that every picture and place shown is the demo's own.
+// Captures the README's screenshots. It resets the demo data and runs no catalogue search, so that no third-party
+// image or place appears.
 import type { Page } from '@playwright/test';
 import { mkdirSync } from 'node:fs';
 import sharp from 'sharp';
@@ -63,6 +63,9 @@ async function tour(page: Page): Promise<void> {
   await shoot('verdict');
   await openTab('Photos');
   await shoot('photos');
+  await tap('Edit photo 1');
+  await page.getByRole('radio', { name: 'Magic' }).click();
+  await shoot('editor');
 
   await page.goto('/');
   await openTab('Friends');

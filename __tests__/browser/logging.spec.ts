@@ -93,7 +93,7 @@ test('work in progress outlives the app, and Back offers to keep it as a draft',
   await expect(page.locator('img').first()).toBeAttached();
 
   page = await phone.restart();
-  await tap(page, 'Draft: Morning Crumb');
+  await tap(page, /^Morning Crumb/);
   await expect(text(page, '1 / 30')).toBeVisible();
   await tap(page, 'Next');
   await expect(dishField(page)).toHaveValue('Cardamom b');

@@ -135,3 +135,13 @@ test('the grid counts a place once, and the picker puts the last used list first
     { name: 'To try', holds: 1 },
   ]);
 });
+
+test('a tile names its most recently added places, excluding removed entries', async () => {
+  const { db, run, place } = await withLists();
+  const places = ['First', 'Removed', 'Last'].map((name) => place(name));
+  for (const addedPlace of places) await run(addToList, TO_TRY, [{ place: addedPlace }]);
+  await run(removeFromList, TO_TRY, [places[1].id]);
+
+  const { tiles } = await readListTiles(db);
+  expect(tiles.map(({ recentPlaceNames }) => recentPlaceNames)).toEqual(['Last, First', null]);
+});

@@ -17,7 +17,14 @@ export function AccountRows() {
   if (!email) {
     return (
       <RowGroup>
-        <Row icon="trash" color="hazard" title={t('account.erase.action')} chevron={false} onPress={erase} />
+        <Row
+          icon="trash"
+          color="hazard"
+          titleColor="hazard"
+          title={t('account.erase.action')}
+          chevron={false}
+          onPress={erase}
+        />
       </RowGroup>
     );
   }
@@ -32,6 +39,7 @@ export function AccountRows() {
         <Row
           icon="trash"
           color="hazard"
+          titleColor="hazard"
           title={t('account.delete.action')}
           onPress={() => router.navigate('/settings/delete-account')}
         />

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { placeIcon } from '@/components/places/placeIcon';
 import { Txt } from '@/components/ui/Txt';
 import { VerdictBadge } from '@/components/ui/VerdictBadge';
 import { Thumbnail } from '@/components/wall/Thumbnail';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import type { PhotoRef, Verdict } from '@/lib/base/types';
 import { space } from '@/theme';
 import { UnreadDot } from './UnreadDot';
@@ -21,11 +22,11 @@ interface Props {
 
 /** The top of a recommendation, the same for whoever sends it and whoever gets it. */
 export function PlaceHeading({ lead, name, category, cover, verdict, details, compact, unread }: Props) {
-  const narrow = useWindowDimensions().width < 360;
+  const { isNarrow } = useScreenSize();
   return (
     <View style={styles.heading}>
       <View>
-        <Thumbnail photo={cover} icon={placeIcon(category)} color="highlight" size={compact || narrow ? 64 : 76} />
+        <Thumbnail photo={cover} icon={placeIcon(category)} color="highlight" size={compact || isNarrow ? 64 : 76} />
         {unread && <UnreadDot on="square" />}
       </View>
       <View style={styles.words}>

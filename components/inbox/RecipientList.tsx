@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/ui/Divider';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
 import { Txt } from '@/components/ui/Txt';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { searchPeople, type Recipient } from '@/lib/inbox/recipients';
 import type { Offer } from '@/lib/inbox/sending';
 import { space } from '@/theme';
@@ -26,8 +27,7 @@ export function RecipientList({ offer, recipients, chosen, onToggle }: Props) {
   // The sheet keeps its height while a search narrows the list, so that the field stays under the finger.
   const [height, setHeight] = useState<number>();
   // On a short screen the friends come first, so that they show without scrolling.
-  const { height: screenHeight, fontScale } = useWindowDimensions();
-  const short = screenHeight / fontScale < 640;
+  const { isShort } = useScreenSize();
   const preview = <OfferPreview offer={offer} chosen={chosen} />;
   return (
     <PagedList
@@ -39,13 +39,13 @@ export function RecipientList({ offer, recipients, chosen, onToggle }: Props) {
       ItemSeparatorComponent={Line}
       ListHeaderComponent={
         <View style={styles.header}>
-          {!short && preview}
+          {!isShort && preview}
           {recipients.length > 1 && (
             <SearchField label={t('inbox.send.search')} value={query} onChangeText={setQuery} />
           )}
         </View>
       }
-      ListFooterComponent={short ? preview : null}
+      ListFooterComponent={isShort ? preview : null}
       ListEmptyComponent={
         <Txt center role="status" variant="caption" style={styles.nobody}>
           {t('inbox.send.nobody')}

@@ -18,7 +18,7 @@ interface Props {
   onNew(): void;
 }
 
-function Tile({ id, name, icon, count, covers, placesWithHours }: ListTile) {
+function Tile({ id, name, icon, count, recentPlaceNames, covers, placesWithHours }: ListTile) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
@@ -34,11 +34,17 @@ function Tile({ id, name, icon, count, covers, placesWithHours }: ListTile) {
           {dotted(t('lists.places', { count }), open > 0 && t('lists.open', { count: open }))}
         </Txt>
       </View>
-      <View style={styles.covers}>
-        {covers.map((photo) => (
-          <PhotoImage key={photo.pictureId} photo={photo} size="small" style={styles.cover} />
-        ))}
-      </View>
+      {covers.length > 0 ? (
+        <View style={styles.covers}>
+          {covers.map((photo) => (
+            <PhotoImage key={photo.pictureId} photo={photo} size="small" style={styles.cover} />
+          ))}
+        </View>
+      ) : (
+        <Txt variant="caption" color="fgBody" numberOfLines={2}>
+          {recentPlaceNames}
+        </Txt>
+      )}
     </Card>
   );
 }

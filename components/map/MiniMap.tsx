@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { Tap } from '@/components/ui/Tap';
 import { useLive } from '@/hooks/useLive';
 import type { PlaceFacts } from '@/lib/base/types';
 import { panBy, project } from '@/lib/map/camera';
@@ -27,11 +28,7 @@ export function MiniMap({ place }: Props) {
   const pin = pinOf(place);
   if (!pin) return null;
   return (
-    <Card
-      flush
-      label={t('map.showPlace')}
-      onPress={() => router.push({ pathname: '/map', params: { place: place.id } })}
-    >
+    <Card flush>
       <MapView
         still
         key={`${pin.lat}/${pin.lng}`}
@@ -44,14 +41,18 @@ export function MiniMap({ place }: Props) {
           </Anchored>
         )}
       </MapView>
-      <View style={styles.corner}>
+      <Tap
+        label={t('map.showPlace')}
+        onPress={() => router.push({ pathname: '/map', params: { place: place.id } })}
+        style={[StyleSheet.absoluteFill, styles.overlay]}
+      >
         <IconDisc name="expand" size={32} />
-      </View>
+      </Tap>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   map: { height: 150, pointerEvents: 'none' },
-  corner: { position: 'absolute', top: space.wide, right: space.wide },
+  overlay: { alignItems: 'flex-end', padding: space.wide },
 });

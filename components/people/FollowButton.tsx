@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { followPerson, unblockPerson, unfollowPerson } from '@/hooks/following';
 import { useAction } from '@/hooks/useAction';
 import { useLive } from '@/hooks/useLive';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import type { Person } from '@/lib/base/types';
 import { readFriend } from '@/lib/people/follows';
 import type { Friend } from '@/lib/people/tables';
@@ -13,9 +13,6 @@ interface Props {
   /** Full size, for a profile. */
   large?: boolean;
 }
-
-// In a narrower row the longer label would leave no room for the name.
-const ROOM_FOR_FOLLOW_BACK = 350;
 
 const STEPS = { follow: followPerson, followBack: followPerson, following: unfollowPerson, unblock: unblockPerson };
 
@@ -27,20 +24,21 @@ function stepWith(friend: Friend | null): keyof typeof STEPS {
 
 export function FollowButton({ person, large }: Props) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useScreenSize();
   const friend = useLive(readFriend, ['friends'], person.id).data;
   const step = stepWith(friend ?? null);
   const [run, busy] = useAction(() => STEPS[step](person));
   if (friend === undefined) return null;
 
-  const cramped = !large && width / fontScale < ROOM_FOR_FOLLOW_BACK;
+  // In a narrow row, the `followBack` label would truncate the name.
+  const labelKey = step === 'followBack' && isNarrow && !large ? 'follow' : step;
   const inviting = large ? 'solid' : 'tinted';
   return (
     <Button
       small={!large}
       kind={STEPS[step] === followPerson ? inviting : 'outline'}
       icon={large && step === 'following' ? 'checkmark' : undefined}
-      label={t(`people.steps.${cramped && step === 'followBack' ? 'follow' : step}.label`)}
+      label={t(`people.steps.${labelKey}.label`)}
       spoken={t(`people.steps.${step}.spoken`, { name: person.displayName })}
       busy={busy}
       onPress={run}

@@ -57,6 +57,7 @@ export function FoundPlaces({ found, near, whenEmpty, exclude, onPick }: Props) 
             key={place.id}
             icon={placeIcon(place.category)}
             color={place.closedPermanently ? 'fgQuiet' : 'action'}
+            titleColor={place.closedPermanently ? 'fgQuiet' : undefined}
             title={place.name}
             caption={dotted(place.category, distanceLabel(place, near))}
             trailing={<OpenBadge place={place} />}

@@ -10,7 +10,7 @@ import { verdictLook } from '@/components/ui/verdictLook';
 import { VERDICTS } from '@/lib/base/types';
 import { tallyInWords } from '@/lib/reviews/history';
 import type { MonthTally } from '@/lib/reviews/stats';
-import { space, themedStyles, useTheme } from '@/theme';
+import { sizes, space, themedStyles, useTheme } from '@/theme';
 
 interface Props {
   months: MonthTally[];
@@ -70,7 +70,7 @@ export function MonthChart({ months }: Props) {
 const useStyles = themedStyles((c) => ({
   card: { paddingHorizontal: space.gap },
   columns: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
+  column: { flex: 1, minHeight: sizes.touch, alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
   stack: { flexDirection: 'column-reverse', gap: 2 },
   block: { width: 26, minHeight: 4, borderRadius: 5, backgroundColor: c.track },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.gutter },

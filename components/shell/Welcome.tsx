@@ -1,14 +1,16 @@
 import { Redirect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Entrance } from '@/components/ui/Entrance';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
+import { Scroller } from '@/components/ui/Scroller';
 import { Txt } from '@/components/ui/Txt';
 import { requireSignIn } from '@/hooks/requireSignIn';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { useAccountStore } from '@/stores/accountStore';
 import { askForLocation, usePositionStore } from '@/stores/positionStore';
 import { setPreferences, usePreferencesStore } from '@/stores/preferencesStore';
@@ -27,6 +29,7 @@ export function Welcome() {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isShort } = useScreenSize();
   const located = usePositionStore((state) => state.permission === 'granted');
   const hasAccounts = useAccountStore((state) => state.status !== 'unconfigured');
   const welcomed = usePreferencesStore((preferences) => preferences.welcomed);
@@ -36,9 +39,9 @@ export function Welcome() {
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={[styles.disc, styles.gold]} />
       <View style={[styles.disc, styles.teal]} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <Entrance style={styles.intro}>
-          <Logo size={124} />
+      <Scroller flush contentStyle={styles.content}>
+        <Entrance style={[styles.intro, isShort && styles.compactIntro]}>
+          <Logo size={isShort ? 52 : 124} />
           <Txt variant="label" color="highlight">
             {t('common.appName')}
           </Txt>
@@ -50,7 +53,12 @@ export function Welcome() {
         </Entrance>
         {PROMISES.map(({ key, icon, color }, index) => (
           <Entrance key={key} order={2 + index}>
-            <Row icon={icon} color={color} title={t(`welcome.${key}.title`)} caption={t(`welcome.${key}.body`)} />
+            <Row
+              icon={icon}
+              color={color}
+              title={t(`welcome.${key}.title`)}
+              caption={isShort ? null : t(`welcome.${key}.body`)}
+            />
           </Entrance>
         ))}
         <Entrance order={5} style={styles.location}>
@@ -74,7 +82,7 @@ export function Welcome() {
             />
           </Card>
         </Entrance>
-      </ScrollView>
+      </Scroller>
       <View style={styles.actions}>
         <Button label={t('welcome.continue')} onPress={finish} />
         {hasAccounts && (
@@ -92,6 +100,7 @@ const useStyles = themedStyles((c) => ({
   teal: { bottom: -110, left: -150, backgroundColor: alpha(c.action, 0.06) },
   content: { flexGrow: 1, justifyContent: 'center', padding: space.gutter },
   intro: { alignItems: 'center', gap: space.gutter },
+  compactIntro: { flexDirection: 'row', justifyContent: 'center', gap: space.gap },
   headline: { paddingTop: space.gap, paddingBottom: space.gutter },
   location: { paddingTop: space.wide },
   actions: { gap: space.tight, paddingHorizontal: space.gutter, paddingTop: space.gap, paddingBottom: space.gutter },

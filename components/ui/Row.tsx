@@ -10,8 +10,9 @@ export interface RowProps {
   title: string;
   caption?: string | null;
   icon?: IconName;
-  /** The icon's colour. `hazard` colours the title too, and `fgQuiet` greys it. */
+  /** The icon's colour. */
   color?: ColorName;
+  titleColor?: ColorName;
   leading?: ReactNode;
   /** Something to read at the end, such as a badge. It takes the chevron's place. */
   trailing?: ReactNode;
@@ -39,11 +40,7 @@ export function Row(props: RowProps) {
     <>
       {leading ?? (icon && <IconDisc name={icon} color={color} />)}
       <View style={styles.words}>
-        <Txt
-          variant="row"
-          color={color === 'hazard' || color === 'fgQuiet' ? color : undefined}
-          numberOfLines={props.brief ? 1 : 2}
-        >
+        <Txt variant="row" color={props.titleColor} numberOfLines={props.brief ? 1 : 2}>
           {title}
         </Txt>
         {caption ? (

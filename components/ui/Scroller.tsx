@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '@/theme';
 import { PullToRefresh } from './PullToRefresh';
 
@@ -8,11 +8,12 @@ interface Props {
   onRefresh?(): Promise<unknown>;
   /** No gutter, for content that runs to the edge. */
   flush?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
   ref?: Ref<ScrollView>;
 }
 
 /** A scrolling column with the app's gutter and gaps. */
-export function Scroller({ children, onRefresh, flush, ref }: Props) {
+export function Scroller({ children, onRefresh, flush, contentStyle, ref }: Props) {
   return (
     <ScrollView
       ref={ref}
@@ -20,7 +21,7 @@ export function Scroller({ children, onRefresh, flush, ref }: Props) {
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-      contentContainerStyle={!flush && styles.content}
+      contentContainerStyle={[!flush && styles.content, contentStyle]}
     >
       {children}
     </ScrollView>

@@ -19,7 +19,7 @@ export function Txt({ variant = 'body', color = USUAL_COLORS[variant] ?? 'fgStro
   return (
     <Text
       maxFontSizeMultiplier={typeScale[variant].fontSize > 17 ? 1.4 : 2}
-      style={[styles[variant], center ? styles.center : styles.left, { color: colors[color] }, style]}
+      style={[styles.base, styles[variant], center && styles.center, { color: colors[color] }, style]}
       {...text}
     />
   );
@@ -27,7 +27,7 @@ export function Txt({ variant = 'body', color = USUAL_COLORS[variant] ?? 'fgStro
 
 const styles = StyleSheet.create({
   ...typeScale,
-  // Stated, so that a right-to-left name lines up with the rows around it.
-  left: { textAlign: 'left' },
+  // textAlign keeps right-to-left text aligned with adjacent rows. minWidth gives the web the native default.
+  base: { textAlign: 'left', minWidth: 0 },
   center: { textAlign: 'center' },
 });

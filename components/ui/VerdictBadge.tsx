@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import type { Verdict } from '@/lib/base/types';
 import { Badge } from './Badge';
 import { verdictLook } from './verdictLook';
@@ -11,12 +11,10 @@ interface Props {
   inRow?: boolean;
 }
 
-const NARROW = 375;
-
 export function VerdictBadge({ verdict, compact, inRow }: Props) {
-  const { width, fontScale } = useWindowDimensions();
-  const crowded = inRow && verdict === 'disappointment' && width / fontScale < NARROW;
+  const { isNarrow } = useScreenSize();
+  const isCompact = compact ?? (inRow && isNarrow && verdict === 'disappointment');
   const { t } = useTranslation();
   const { color, icon } = verdictLook[verdict];
-  return <Badge label={t(`common.verdict.${verdict}`)} icon={icon} color={color} compact={compact ?? crowded} />;
+  return <Badge label={t(`common.verdict.${verdict}`)} icon={icon} color={color} compact={isCompact} />;
 }

@@ -33,7 +33,6 @@ function DraftCard({ draft, alone }: { draft: ShelvedDraft; alone?: boolean }) {
         caption={
           draft.state === 'edited' ? t('journal.drafts.unsavedChanges') : draft.dish || t('journal.drafts.finish')
         }
-        label={t('journal.drafts.open', { name })}
         onPress={() => editMeal(draft.id)}
         action={
           draft.state !== 'edited' && (

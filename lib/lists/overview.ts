@@ -8,12 +8,16 @@ import { COVER_COLUMNS, JOIN_PLACE_COVER } from '@/lib/reviews/covers';
 const COVERS_SHOWN = 3;
 const ENTRIES_OF_LIST = 'FROM listEntries WHERE listId = l.id AND removedAt IS NULL';
 const LISTED_PLACES = 'FROM listEntries e JOIN places p ON p.id = e.placeId AND e.removedAt IS NULL';
+const RECENT_PLACE_NAMES = `SELECT group_concat(name, ', ') FROM (
+  SELECT p.name ${LISTED_PLACES} WHERE e.listId = l.id ORDER BY e.addedAt DESC LIMIT 4)`;
 
 export interface CountedList extends List {
   count: number;
 }
 
 export interface ListTile extends CountedList {
+  /** Comma-separated names of the most recently added places, or null for an empty list. */
+  recentPlaceNames: string | null;
   covers: PhotoRef[];
   placesWithHours: Place[];
 }
@@ -21,8 +25,9 @@ export interface ListTile extends CountedList {
 /** The grid of lists, and how many different places they hold between them. */
 export async function readListTiles(db: Reader): Promise<{ tiles: ListTile[]; places: number }> {
   const [lists, covers, timed, [{ places }]] = await Promise.all([
-    db.all<CountedList>(
-      `SELECT l.*, (SELECT count(*) ${ENTRIES_OF_LIST}) AS count FROM lists l WHERE deletedAt IS NULL ORDER BY position, id`,
+    db.all<CountedList & Pick<ListTile, 'recentPlaceNames'>>(
+      `SELECT l.*, (SELECT count(*) ${ENTRIES_OF_LIST}) AS count, (${RECENT_PLACE_NAMES}) AS recentPlaceNames
+       FROM lists l WHERE deletedAt IS NULL ORDER BY position, id`,
     ),
     db.all<PhotoRef & { listId: string }>(
       `SELECT listId, pictureId, remoteKey FROM (

@@ -31,6 +31,7 @@ export function Question({ body, choices, menu, dismissLabel, onAnswer }: Props)
                 caption={caption}
                 icon={icon}
                 color={kind === 'danger' ? 'hazard' : color}
+                titleColor={kind === 'danger' ? 'hazard' : undefined}
                 chevron={false}
                 checked={checked}
                 role={checked === undefined ? 'button' : 'radio'}
