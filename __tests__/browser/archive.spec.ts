@@ -7,6 +7,8 @@ import { button, expect, expectAccessible, sheet, tap, test, text } from './supp
 
 async function exportTo(page, path) {
   await page.goto('/profile');
+  // The statistics shift the rows below them when they load.
+  await expect(text(page, 'Month by month')).toBeVisible();
   await tap(page, /^Export data/);
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Export data')]);
   expect(download.suggestedFilename()).toMatch(/^dishmanac-\d{4}-\d\d-\d\d\.zip$/);

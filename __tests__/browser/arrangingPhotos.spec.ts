@@ -49,7 +49,16 @@ test('dragging and the menu reorder, the cover stays with its photo, and Remove 
   await expect(button(page, 'Photo 4 is the cover')).toBeVisible();
 });
 
-test('a finger scrolls the grid, and a held tile scrolls it at its edge', async ({ newPhone }) => {
+test('a swipe that starts on a tile scrolls the grid', async ({ newPhone }) => {
+  const { page } = await newPhone({ hasTouch: true });
+  await addPlates(page, 24);
+  await expect(tiles(page).last()).not.toBeInViewport();
+  const touch = await fingers(page);
+  await touch.swipe({ x: 200, y: 700 }, { x: 200, y: 150 });
+  await expect(tiles(page).last()).toBeInViewport();
+});
+
+test('dragging a tile to the bottom edge scrolls the grid', async ({ newPhone }) => {
   const { page } = await newPhone({ hasTouch: true });
   await addPlates(page, 24);
   const touch = await fingers(page);
@@ -62,16 +71,6 @@ test('a finger scrolls the grid, and a held tile scrolls it at its edge', async 
     page,
     Array.from({ length: 24 }, (_, index) => (index + 1) % 24),
   );
-
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeScrollGesture', {
-    x: 200,
-    y: 200,
-    yDistance: 600,
-    speed: 3000,
-    gestureSourceType: 'touch',
-  });
-  await expect(tiles(page).first()).toBeInViewport();
 });
 
 test('the carousel swipes and jumps, and the viewer zooms, turns and is pulled away', async ({ newPhone }) => {
@@ -79,18 +78,13 @@ test('the carousel swipes and jumps, and the viewer zooms, turns and is pulled a
   await addPlates(page, 9);
   await saveAsGem(page);
   const touch = await fingers(page);
-  async function swipe(from, to) {
-    await touch.press(from);
-    await touch.slide(to);
-    await touch.lift();
-  }
   const fullSize = () =>
     page.evaluate(
       () => new Set([...document.images].filter((image) => image.naturalWidth === 1200).map(({ src }) => src)).size,
     );
 
   await expectAccessible(page);
-  await swipe({ x: 330, y: 200 }, { x: 40, y: 205 });
+  await touch.swipe({ x: 330, y: 200 }, { x: 40, y: 205 });
   await expect(text(page, '2 / 9')).toBeVisible();
   await tap(page, 'Show photo 6');
   await expect.poll(() => platesIn(page.getByRole('img', { name: 'Photo 6 of 9' }))).toEqual([5, 5]);
@@ -104,7 +98,7 @@ test('the carousel swipes and jumps, and the viewer zooms, turns and is pulled a
 
   await page.mouse.dblclick(200, 420);
   await expect.poll(() => widthOf(photo)).toBe(390 * 2.5);
-  await swipe({ x: 330, y: 420 }, { x: 40, y: 420 });
+  await touch.swipe({ x: 330, y: 420 }, { x: 40, y: 420 });
   await expect(text(viewer, '6 / 9'), 'a zoomed photo moves, and the page does not turn').toBeVisible();
   await tap(viewer, 'Zoom out');
   await expect.poll(() => widthOf(photo)).toBe(390);
@@ -115,10 +109,10 @@ test('the carousel swipes and jumps, and the viewer zooms, turns and is pulled a
   await expect.poll(() => widthOf(photo)).toBeGreaterThan(390 * 2);
   await tap(viewer, 'Next photo');
   await expect.poll(() => photo.boundingBox()).toMatchObject({ x: 0, width: 390 });
-  await swipe({ x: 330, y: 420 }, { x: 40, y: 420 });
+  await touch.swipe({ x: 330, y: 420 }, { x: 40, y: 420 });
   await expect(text(viewer, '8 / 9')).toBeVisible();
 
-  await swipe({ x: 200, y: 300 }, { x: 205, y: 620 });
+  await touch.swipe({ x: 200, y: 300 }, { x: 205, y: 620 });
   await expect(viewer).toHaveCount(0);
   await expect(text(page, '8 / 9')).toBeVisible();
 });

@@ -166,7 +166,7 @@ test('an old verdict shows in Nearby and on the Place page, and the wall pages d
   await tap(page, 'Back');
 
   await openTab(page, 'Friends');
-  await button(page, /Toast 43/).hover();
+  await button(page, /Toast/).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2500);
     await expect(text(page, 'You’re all caught up')).toBeInViewport({ timeout: 100 });

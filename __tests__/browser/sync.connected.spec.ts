@@ -6,6 +6,7 @@ import { writeMeal } from '@/dev/sync/meals';
 import { platePhotos } from '@/dev/testPhotos';
 import { syncOnce } from '@/lib/sync/run';
 import { button, expect, expectAccessible, tap, test, text } from './support/app';
+import { tiles } from './support/photos';
 import { addPlaceByName, fillDetails, logMealAt } from './support/steps';
 
 const UPLOADS = '**/storage/v1/object/photos/**';
@@ -26,7 +27,7 @@ async function logMealWithPhotos(page: Page, count: number) {
   await addPlaceByName(page, 'Forno Basso', '38.714, -9.139');
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Add photos')]);
   await chooser.setFiles(await platePhotos(count));
-  await expect(button(page, `Edit photo ${count}`)).toBeVisible();
+  await expect(tiles(page).locator('img')).toHaveCount(count);
   await tap(page, 'Next');
   await fillDetails(page, { dish: 'Margherita' });
   await tap(page, 'Save');

@@ -13,11 +13,23 @@ import { takeRefusedMessage } from '@/stores/inboxStore';
 import { confirm, notify, openSheet, showError, snack } from '@/stores/promptStore';
 import { RecommendSheet } from './RecommendSheet';
 
-const SLOW_SEND_MS = 500;
+const SENDING_SNACK_DELAY_MS = 500;
 
-function sayWhyItWaits(error: unknown) {
+function showFlushError(error: unknown) {
   if (isTooFast(error)) void notify(t('inbox.send.tooFastTitle'), t('inbox.send.tooFast'));
   else snack(t(isUnreachable(error) ? 'inbox.send.waitsOffline' : 'inbox.send.waits'));
+}
+
+/** Sends the queued recommendations, with a progress snackbar if that exceeds SENDING_SNACK_DELAY_MS. */
+async function flushRecommendations(): Promise<void> {
+  const progressTimer = setTimeout(() => snack(t('inbox.send.sending')), SENDING_SNACK_DELAY_MS);
+  // A delivery result is displayed before flush() resolves, and the progress snackbar must not replace it.
+  const unsubscribe = services().db.onChange((changes) => {
+    if (changes.has('deliveries')) clearTimeout(progressTimer);
+  });
+  await unsentRecommendations.flush(services()).catch(showFlushError);
+  clearTimeout(progressTimer);
+  unsubscribe();
 }
 
 async function openRecommendSheet(title: string, offer: Offer, onlyTo?: string[]): Promise<boolean> {
@@ -37,11 +49,7 @@ async function openRecommendSheet(title: string, offer: Offer, onlyTo?: string[]
   });
   if (outcome === 'findFriends') router.push('/people/find');
   if (outcome !== 'queued') return false;
-  const slow = setTimeout(() => snack(t('inbox.send.sending')), SLOW_SEND_MS);
-  void unsentRecommendations
-    .flush(services())
-    .catch(sayWhyItWaits)
-    .finally(() => clearTimeout(slow));
+  void flushRecommendations();
   return true;
 }
 

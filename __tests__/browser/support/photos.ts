@@ -91,5 +91,10 @@ export async function fingers(page: Page) {
         );
       }
     },
+    async swipe(start, end) {
+      await this.press(start);
+      await this.slide(end);
+      await this.lift();
+    },
   };
 }
