@@ -67,11 +67,11 @@ test('places are sorted, moved by a long press, and removed together', async ({ 
   await tap(page, 'Remove');
   await expect(text(page, 'Nothing here yet')).toBeVisible();
   await page.goto('/lists');
-  await expect(button(page, / places?$/)).toHaveText([/To try0 places/, /Date night1 place/]);
+  await expect(button(page, / \d+ places?/)).toHaveText([/To try0 places/, /Date night1 place/]);
 });
 
 test('lists are made, reordered, renamed and deleted', async ({ page }) => {
-  const tiles = button(page, / places?$/);
+  const tiles = button(page, / \d+ places?/);
   const name = page.getByRole('textbox', { name: 'List name' });
   await tap(page, 'Lists');
   await tap(page, 'New list');

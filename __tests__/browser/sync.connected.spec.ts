@@ -68,14 +68,17 @@ test('check 5: a draft written in airplane mode moves from syncing to synced aft
 test('Profile shows photos going up, and a second phone keeps them for offline use', async ({ page, newPhone }) => {
   const account = await signUpDevice();
   await signIn(page, account);
-  const release = await holdRequests(page, UPLOADS, 2);
+  const releaseRows = await holdRequests(page, '**/rpc/sync_push');
+  const releaseUploads = await holdRequests(page, UPLOADS, 2);
   await logMealWithPhotos(page, 3);
   await expect(text(page, 'Syncing')).toBeVisible();
   await tap(page, 'Back');
   await tap(page, 'Profile');
+  await expect(text(page, '0 of 3 done')).toBeVisible();
+  releaseRows();
   await expect(text(page, '1 of 3 done')).toBeVisible();
   await expectAccessible(page);
-  release();
+  releaseUploads();
   await expect(text(page, 'All synced')).toBeVisible();
 
   const { page: second } = await newPhone();

@@ -1,0 +1,2 @@
+/** FlatList overrides that only the web build needs. */
+export const listPlatformProps = {};
