@@ -18,7 +18,8 @@ create view private.shared_reviews as
 
 create index reviews_on_wall on public.reviews (owner_id, verdict, private.posted_at(created_at, shared_at), id)
   include (created_at, shared_at, place_id) where published and audience = 'followers';
-create index reviews_at_place on public.reviews (owner_id, place_id) where published and audience = 'followers';
+create index reviews_at_place on public.reviews (owner_id, place_id)
+  include (id, visited_on, created_at, shared_at) where published and audience = 'followers';
 create index saved_places_by_pin on public.saved_places
   (owner_id, private.uncorrected(original, 'lat', lat), private.uncorrected(original, 'lng', lng));
 
@@ -34,7 +35,7 @@ language sql stable set search_path = '' as $$
 $$;
 
 -- Every reply is made here, and this is what checks the follow.
-create function private.meals_reply(viewer uuid, wanted uuid[], held uuid[]) returns json
+create function private.meals_reply(viewer uuid, review_ids uuid[], held uuid[]) returns json
 language plpgsql stable set search_path = '' set extra_float_digits = 1 as $$
 begin
   if cardinality(held) > 2000 then raise exception 'too_many_rows'; end if;
@@ -48,8 +49,9 @@ begin
         'coverAt', coalesce(array_position(album.ids, review.cover_photo_id) - 1, 0),
         'reactions', private.reactions_to(viewer, review.id)
       )
-      from unnest(wanted) with ordinality as asked (id, turn)
-      join private.shared_reviews review using (id)
+      from unnest(review_ids) with ordinality as requested (id, sort_index)
+      -- `offset 0` forces a primary key lookup. Otherwise the planner may scan every followee's reviews.
+      cross join lateral (select * from private.shared_reviews where id = requested.id offset 0) review
       join public.follows on follower_id = viewer and followee_id = review.owner_id
       join public.users author on author.id = review.owner_id
       join public.saved_places place on place.owner_id = review.owner_id and place.id = review.place_id
@@ -58,7 +60,7 @@ begin
           json_agg(json_build_object('pictureId', picture_id, 'remoteKey', remote_key) order by position, photo.id) as photos
         from public.photos photo where review_id = review.id and remote_key is not null
       ) album
-      order by turn
+      order by sort_index
     ),
     'gone', array(
       select unnest(held) except
