@@ -1,30 +1,45 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { Reader } from '@/lib/db/database';
 import { MEAL_TABLES, readMeals, type Meal, type MealQuery } from '@/lib/reviews/meals';
 import { useLive, type Live } from './useLive';
 
-const PAGE = 24;
+// A search scans rows until its page is full, so a small first page returns sooner.
+const FIRST_PAGE_SIZE = 6;
+const PAGE_SIZE = 24;
 
-/** The journal, a page at a time. `more` reads only the next page, and a change reads again all that is shown. */
-export function useMeals(query: MealQuery | null): Live<{ query: MealQuery | null; meals: Meal[] }> & { more(): void } {
-  const question = JSON.stringify(query);
-  const [paging, setPaging] = useState({ question, count: PAGE });
-  const wanted = paging.question === question ? paging.count : PAGE;
-  const last = useRef({ question, count: PAGE, meals: Promise.resolve<Meal[]>([]) });
+export interface MealResults {
+  /** The query that produced `meals`. It lags behind the hook's argument while a read is pending. */
+  query: MealQuery | null;
+  meals: Meal[];
+  hasMore: boolean;
+}
 
-  async function read(db: Reader, query: MealQuery | null, count: number) {
-    if (!query) return { query, meals: [] };
-    const growing = last.current.question === question && last.current.count < count;
-    const meals = growing
-      ? last.current.meals.then(async (shown) => [
-          ...shown,
-          ...(await readMeals(db, query, count - shown.length, shown.at(-1))),
+/** Paginates the journal. `loadMore` reads only the next page, and a database change rereads every loaded row. */
+export function useMeals(query: MealQuery | null): Live<MealResults> & { loadMore(): void } {
+  const queryKey = JSON.stringify(query);
+  const [pagination, setPagination] = useState({ queryKey, limit: FIRST_PAGE_SIZE });
+  const rowLimit = pagination.queryKey === queryKey ? pagination.limit : FIRST_PAGE_SIZE;
+  const previousRead = useRef({ queryKey, limit: FIRST_PAGE_SIZE, meals: Promise.resolve<Meal[]>([]) });
+
+  async function readResults(db: Reader, query: MealQuery | null, limit: number): Promise<MealResults> {
+    if (!query) return { query, meals: [], hasMore: false };
+    const isNextPage = previousRead.current.queryKey === queryKey && previousRead.current.limit < limit;
+    const pendingMeals = isNextPage
+      ? previousRead.current.meals.then(async (loaded) => [
+          ...loaded,
+          ...(await readMeals(db, query, limit - loaded.length, loaded.at(-1))),
         ])
-      : readMeals(db, query, count);
-    last.current = { question, count, meals };
-    return { query, meals: await meals };
+      : readMeals(db, query, limit);
+    previousRead.current = { queryKey, limit, meals: pendingMeals };
+    const meals = await pendingMeals;
+    return { query, meals, hasMore: meals.length === limit };
   }
 
-  const live = useLive(read, MEAL_TABLES, query, wanted);
-  return { ...live, more: () => live.data?.meals.length === wanted && setPaging({ question, count: wanted + PAGE }) };
+  const live = useLive(readResults, MEAL_TABLES, query, rowLimit);
+  const results = live.data;
+  const loadMore = useCallback(() => {
+    if (!results?.hasMore) return;
+    setPagination({ queryKey: JSON.stringify(results.query), limit: results.meals.length + PAGE_SIZE });
+  }, [results]);
+  return { ...live, loadMore };
 }

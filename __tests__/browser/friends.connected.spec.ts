@@ -10,6 +10,7 @@ import { follow } from '@/lib/people/follows';
 import { picturePath } from '@/lib/photos/pictures';
 import { syncOnce } from '@/lib/sync/run';
 import { button, expect, expectAccessible, sheet, tap, test, text } from './support/app';
+import { scrollUntilVisible } from './support/steps';
 
 const hashOf = (form: string) => createHash('sha256').update(form).digest('hex');
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
@@ -167,10 +168,7 @@ test('an old verdict shows in Nearby and on the Place page, and the wall pages d
 
   await openTab(page, 'Friends');
   await button(page, /Toast/).first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2500);
-    await expect(text(page, 'You’re all caught up')).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [100] });
+  await scrollUntilVisible(page, text(page, 'You’re all caught up'));
   await expect(button(page, /Recommended to you/)).toContainText('Brisket pho');
 
   await tap(page, /Brisket pho/);

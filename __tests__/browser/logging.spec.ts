@@ -1,8 +1,10 @@
-import { chooseFiles } from '@/dev/browserJournal';
+import { chooseFiles, fillJournal } from '@/dev/browserJournal';
 import { LISBON } from '@/dev/journal';
+import { openNodeServices } from '@/dev/nodeServices';
+import { writeMeal } from '@/dev/sync/meals';
 import { testPhotos } from '@/dev/testPhotos';
 import { button, expect, expectAccessible, sheet, tap, test, text } from './support/app';
-import { addPlaceByName, fillDetails, logMealAt } from './support/steps';
+import { addPlaceByName, fillDetails, logMealAt, scrollUntilVisible } from './support/steps';
 
 const dishField = (page) => page.getByRole('textbox', { name: 'Dish' });
 const step = (page, name) => page.getByRole('tab', { name });
@@ -171,4 +173,15 @@ test('the chips, search and Profile each lead to the right meals', async ({ page
   await tap(page, 'Back');
   await tap(page, /^1 gem, 1 disappointment/);
   await expect(cards).toHaveCount(2);
+});
+
+test('scrolling Home loads every page down to the oldest meal', async ({ page }) => {
+  const services = await openNodeServices();
+  await writeMeal(services, { dish: 'Oldest soup', visitedOn: '2020-01-01' });
+  for (let index = 0; index < 60; index++) await writeMeal(services, { dish: `Toast ${index}` });
+  await fillJournal(page, services);
+
+  await text(page, 'Toast 59').hover();
+  await scrollUntilVisible(page, text(page, 'Oldest soup'));
+  await expect(text(page, 'January 2020')).toBeVisible();
 });

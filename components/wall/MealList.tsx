@@ -1,11 +1,11 @@
 import { useScrollToTop } from 'expo-router';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import type { FlatList, ListRenderItemInfo } from 'react-native';
 import { Loaded } from '@/components/ui/Loaded';
 import { PagedList } from '@/components/ui/PagedList';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useMeals } from '@/hooks/useMeals';
+import { useMeals, type MealResults } from '@/hooks/useMeals';
 import { useReactionCounts } from '@/hooks/useReactionCounts';
 import { monthName } from '@/lib/base/dates';
 import { sentenceWith } from '@/lib/base/text';
@@ -15,50 +15,61 @@ import { MealCard } from './MealCard';
 interface Props {
   /** Null finds nothing. */
   query: MealQuery | null;
-  empty(answered: MealQuery | null): ReactElement;
+  empty(resultQuery: MealQuery | null): ReactElement;
   header?: ReactElement;
   onRefresh?(): Promise<unknown>;
 }
 
-const monthOf = (meal: Meal | undefined) => meal?.visitedOn.slice(0, 7);
+interface ResultListProps extends Pick<Props, 'header' | 'onRefresh'> {
+  results: MealResults;
+  emptyState: ReactElement | null;
+  onEndReached(): void;
+}
+
+const getVisitMonth = (meal: Meal | undefined) => meal?.visitedOn.slice(0, 7);
+
+// Memoized, so that a keystroke does not re-render the previous results before its query starts.
+const ResultList = memo(function ResultList({ results, header, emptyState, onEndReached, onRefresh }: ResultListProps) {
+  const listRef = useRef<FlatList<Meal>>(null);
+  const reactionCounts = useReactionCounts();
+  const searchText = results.query?.text;
+  useScrollToTop(listRef);
+
+  function renderMeal({ item, index }: ListRenderItemInfo<Meal>) {
+    const excerpt = searchText && sentenceWith(item.note, searchText);
+    const card = <MealCard meal={item} reactions={reactionCounts[item.id]} excerpt={excerpt} />;
+    const startsMonth = getVisitMonth(item) !== getVisitMonth(results.meals[index - 1]);
+    return startsMonth ? <Section title={monthName(item.visitedOn)}>{card}</Section> : card;
+  }
+
+  return (
+    <PagedList
+      key={JSON.stringify(results.query)}
+      ref={listRef}
+      data={results.meals}
+      renderItem={renderMeal}
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
+      onEndReached={onEndReached}
+      onRefresh={onRefresh}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+    />
+  );
+});
 
 /** The user's own meals as cards under month headings. */
 export function MealList({ query, empty, header, onRefresh }: Props) {
-  const list = useRef<FlatList<Meal>>(null);
   const live = useMeals(query);
-  const meals = live.data?.meals;
-  const sought = live.data?.query?.text;
-  const reactions = useReactionCounts();
-  useScrollToTop(list);
-
-  const renderMeal = useCallback(
-    ({ item, index }: ListRenderItemInfo<Meal>) => {
-      const card = (
-        <MealCard meal={item} reactions={reactions[item.id]} excerpt={sought && sentenceWith(item.note, sought)} />
-      );
-      return monthOf(item) === monthOf(meals?.[index - 1]) ? (
-        card
-      ) : (
-        <Section title={monthName(item.visitedOn)}>{card}</Section>
-      );
-    },
-    [meals, reactions, sought],
-  );
-
   return (
     <Loaded padded live={live} skeleton={<Skeleton count={2} height={280} />}>
-      {(data) => (
-        <PagedList
-          key={JSON.stringify(data.query)}
-          ref={list}
-          data={data.meals}
-          renderItem={renderMeal}
-          initialNumToRender={3}
-          maxToRenderPerBatch={2}
-          onEndReached={live.more}
+      {(results) => (
+        <ResultList
+          results={results}
+          header={header}
+          emptyState={results.meals.length === 0 ? empty(results.query) : null}
+          onEndReached={live.loadMore}
           onRefresh={onRefresh}
-          ListHeaderComponent={header}
-          ListEmptyComponent={data.meals.length === 0 ? empty(data.query) : null}
         />
       )}
     </Loaded>

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { button, expect, sheet, tap } from './app';
 
 /** From a place picker. Without coordinates the pin stays at the phone's fix. */
@@ -23,4 +23,12 @@ export async function logMealAt(page: Page, place: string, details = {}) {
   await fillDetails(page, details);
   await tap(page, 'Save');
   await expect(button(page, 'Log again')).toBeVisible();
+}
+
+/** Scrolls the list under the pointer until `target`, which is at its end, is in the viewport. */
+export async function scrollUntilVisible(page: Page, target: Locator) {
+  await expect(async () => {
+    await page.mouse.wheel(0, 2500);
+    await expect(target).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [100] });
 }
