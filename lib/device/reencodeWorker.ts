@@ -7,6 +7,8 @@ function shrink(source: ImageBitmap | OffscreenCanvas, size: JpegSize, turns: nu
   const { width, height } = fitWithin(source, size);
   const context = newCanvas(turnedSize({ width, height }, turns));
   const { canvas } = context;
+  // Bilinear sampling reads every source pixel up to a 2x reduction, and avoids the cost of building mipmaps.
+  if (source.width <= width * 2) context.imageSmoothingQuality = 'low';
   // JPEG has no transparency, and would show it as black.
   context.fillStyle = 'white';
   context.fillRect(0, 0, canvas.width, canvas.height);
