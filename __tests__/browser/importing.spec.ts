@@ -1,4 +1,4 @@
-import { importFile, offerFile } from '@/dev/browserImport';
+import { importFile, selectFile } from '@/dev/browserImport';
 import { inventSavedPlaces, kmlAround, kmzOf } from '@/dev/savedPlaces';
 import { button, expect, expectAccessible, sheet, tap, test, text } from './support/app';
 
@@ -36,10 +36,10 @@ test('a bad file says why, and a cancelled import adds nothing', async ({ page }
   await importFile(page, 'broken.kmz', 'PK, but no zip');
   await expect(text(page, 'This file could not be read')).toBeVisible();
   await expectAccessible(page);
-  await offerFile(page, 'Choose another file', 'empty.kml', kmlAround(''));
+  await selectFile(page, 'Choose another file', 'empty.kml', kmlAround(''));
   await expect(text(page, /^This export is empty/)).toBeVisible();
 
-  await offerFile(page, 'Choose another file', 'world.kmz', await kmzOf(inventSavedPlaces(30_000, 2)));
+  await selectFile(page, 'Choose another file', 'world.kmz', await kmzOf(inventSavedPlaces(30_000, 2)));
   await tap(page, 'Confirm');
   await tap(page, 'Cancel');
   await expect(button(page, 'Confirm')).toBeVisible();
