@@ -29,6 +29,8 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'WRITE_CONTACTS',
       'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+      'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
       'READ_MEDIA_VIDEO',
       'READ_MEDIA_AUDIO',
