@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { PartLabel } from '@/lib/archive/format';
 import { missingParts, restoreArchives, type Restored } from '@/lib/archive/restore';
 import { Cancelled } from '@/lib/base/errors';
 import { explain } from '@/lib/base/explain';
 import { services } from '@/lib/boot/services';
 import { pickDocuments, type PickedDocument } from '@/lib/device/documents';
+import { discardPickedCopies } from '@/lib/device/pickedCopies';
 import { t } from '@/locales';
 import { notify, showError, snack } from '@/stores/promptStore';
 import type { ArchiveTask } from './useArchiveTask';
@@ -21,6 +22,9 @@ function sayRefused(refused: Restored['refused']): void {
 export function useRestore({ run }: ArchiveTask) {
   const [last, setLast] = useState<{ documents: PickedDocument[]; counts: Restored['counts'] } | null>(null);
   const [labels, setLabels] = useState<PartLabel[]>([]);
+
+  // `revive` reads the picker's cached copies again, so they are deleted only on unmount.
+  useEffect(() => discardPickedCopies, []);
 
   const restore = (documents: PickedDocument[], revive: boolean) =>
     run('restore', async (step) => {
