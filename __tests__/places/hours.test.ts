@@ -3,7 +3,7 @@ import { formatDistance } from '@/lib/places/distance';
 import { isOpenAt, openingsOn, rangesOf, stretchesOf } from '@/lib/places/hours';
 import { hoursFrom, nextSlot, readTime, slotsFrom } from '@/lib/places/hoursForm';
 import { isOpenNow, openState } from '@/lib/places/openState';
-import { findZones } from '@/lib/places/timeZones';
+import { findZones, formatZoneName } from '@/lib/places/timeZones';
 import { isTimeZone, timeOf } from '@/lib/places/wallClock';
 import { weeklyHours } from '@/lib/places/weeklyHours';
 
@@ -175,4 +175,12 @@ describe('the hours form', () => {
 
 test('a distance that rounds up to a kilometre is shown as one', () => {
   expect([850, 999.4, 999.6, 2440].map(formatDistance)).toEqual(['850 m', '999 m', '1.0 km', '2.4 km']);
+});
+
+test.each([
+  ['America/Argentina/Buenos_Aires', 'Buenos Aires'],
+  ['Etc/GMT+9', 'GMT-9'],
+  ['Etc/GMT-2', 'GMT+2'],
+])('formatZoneName(%s) returns %s', (zone, expected) => {
+  expect(formatZoneName(zone)).toBe(expected);
 });

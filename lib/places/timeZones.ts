@@ -7,8 +7,13 @@ const allZones = () =>
 
 const readable = (name: string) => name.replace(/_/g, ' ');
 
-/** "New York" for America/New_York. */
-export const zoneCity = (zone: string): string => readable(zone.slice(zone.lastIndexOf('/') + 1));
+/** Returns "New York" for America/New_York. */
+export function formatZoneName(zone: string): string {
+  // IANA's fixed-offset zones invert the sign: Etc/GMT+9 is nine hours behind GMT.
+  if (zone.startsWith('Etc/GMT+')) return zone.replace('Etc/GMT+', 'GMT-');
+  if (zone.startsWith('Etc/GMT-')) return zone.replace('Etc/GMT-', 'GMT+');
+  return readable(zone.slice(zone.lastIndexOf('/') + 1));
+}
 
 export const zoneRegion = (zone: string): string => zone.split('/')[0];
 

@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Txt } from '@/components/ui/Txt';
 import { nextSlot, type Slot } from '@/lib/places/hoursForm';
-import { zoneCity } from '@/lib/places/timeZones';
+import { formatZoneName } from '@/lib/places/timeZones';
 import { pickTimeZone } from './pickTimeZone';
 import { SlotCard } from './SlotCard';
 
@@ -43,7 +43,7 @@ export function HoursFields({ slots, timezone, checked, onChange }: Props) {
             chevron
             icon="earth"
             title={t('places.edit.zone')}
-            trailing={<Txt>{zoneCity(timezone)}</Txt>}
+            trailing={<Txt>{formatZoneName(timezone)}</Txt>}
             onPress={async () => onChange({ timezone: (await pickTimeZone(timezone)) ?? timezone })}
           />
         </RowGroup>

@@ -6,7 +6,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Txt } from '@/components/ui/Txt';
 import { useNow } from '@/hooks/useNow';
 import { dotted } from '@/lib/base/text';
-import { findZones, zoneCity, zoneRegion } from '@/lib/places/timeZones';
+import { findZones, formatZoneName, zoneRegion } from '@/lib/places/timeZones';
 import { deviceTimeZone, wallTimeIn } from '@/lib/places/wallClock';
 import { t } from '@/locales';
 import { openSheet } from '@/stores/promptStore';
@@ -47,7 +47,7 @@ function ZoneList({ current, onPick }: Props) {
           <Row
             flush
             role="radio"
-            title={zoneCity(zone)}
+            title={formatZoneName(zone)}
             caption={describe(zone)}
             checked={zone === current}
             onPress={() => onPick(zone)}

@@ -10,7 +10,7 @@ import { useNow } from '@/hooks/useNow';
 import { dotted } from '@/lib/base/text';
 import type { Place } from '@/lib/base/types';
 import { correctionsOf } from '@/lib/places/corrections';
-import { zoneCity } from '@/lib/places/timeZones';
+import { formatZoneName } from '@/lib/places/timeZones';
 import { deviceTimeZone, wallTimeIn } from '@/lib/places/wallClock';
 import { weeklyHours, type HoursRow } from '@/lib/places/weeklyHours';
 import { space, themedStyles, tint } from '@/theme';
@@ -45,7 +45,7 @@ export function PlaceHours({ place, onAdd }: Props) {
   const abroad = timezone && there && there.weekMinute !== wallTimeIn(deviceTimeZone(), now)?.weekMinute;
   const corrected = correctionsOf(place).includes('hours');
   const footnote = dotted(
-    abroad && t('places.hours.localTime', { time: there.time, city: zoneCity(timezone) }),
+    abroad && t('places.hours.localTime', { time: there.time, city: formatZoneName(timezone) }),
     corrected ? t('places.hours.own') : place.source === 'provider' && t('places.hours.holidays'),
   );
   return (
