@@ -14,6 +14,7 @@ import { ownPlace } from '@/lib/places/records';
 import { useAccountStore } from '@/stores/accountStore';
 import { usePromptStore } from '@/stores/promptStore';
 import { usePushStore } from '@/stores/pushStore';
+import { pressControl } from './support/controls';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-file-system', () => jest.requireActual('./fakes/fileSystem'));
@@ -81,10 +82,6 @@ const routes = { index: Blank, 'review/[id]': Blank, 'people/[id]': Blank };
 const launch = (initialUrl) =>
   renderRouter({ ...routes, _layout: Root, inbox: InboxScreen, notifications: NotificationsScreen }, { initialUrl });
 
-const press = async (name, role = 'button') => {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-};
 const emit = (addListener, event) => act(async () => addListener.mock.lastCall[0](event));
 const tapped = (data) => ({ notification: { request: { content: { data: { userId: theo.id, ...data } } } } });
 const expectCall = (...call) => waitFor(() => expect(server).toHaveBeenCalledWith(...call));
@@ -111,7 +108,7 @@ test('the Inbox draws, and its first news asks for pushes: our sheet first, then
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   expect(Notifications.getDevicePushTokenAsync).not.toHaveBeenCalled();
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(Number(process.env.EXPO_OS === 'android'));
-  await press('Continue');
+  await pressControl('Continue');
 
   await expectCall(...registration('first-token'));
   for (const words of ['3 new', 'Pho Lantern', '“Go early”', 'Gem', 'Follow back', 'Mara said Yum'])
@@ -122,7 +119,7 @@ test('refused, it never asks again and the Inbox still fills', async () => {
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   launch('/inbox');
 
-  await press('Not now');
+  await pressControl('Not now');
   await act(offerPushes);
 
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
@@ -167,21 +164,21 @@ test('a switch is saved, and a permission that was refused leads to the phone’
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
   launch('/notifications');
 
-  await press(/New followers/, 'switch');
+  await pressControl(/New followers/, 'switch');
   await expectCall('notification_prefs', { user_id: theo.id, new_follower: false });
 
-  await press('Turn on');
+  await pressControl('Turn on');
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
 
 test('a message that reached nobody is there again on the next try', async () => {
   launch('/');
   await act(async () => void recommend({ places: [place] }));
-  await press(/Mara/, 'checkbox');
+  await pressControl(/Mara/, 'checkbox');
   fireEvent.changeText(screen.getByLabelText('Message'), 'The brisket pho');
-  await press('Send to Mara');
+  await pressControl('Send to Mara');
   await screen.findByText(/^Mara didn’t get it/);
-  await press('OK');
+  await pressControl('OK');
 
   await act(async () => void recommend({ places: [place] }));
 

@@ -5,19 +5,14 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { services } from '@/lib/boot/services';
 import { readMeals } from '@/lib/reviews/meals';
+import { pressControl } from './support/controls';
 
 jest.mock('expo-file-system', () => jest.requireActual('./fakes/fileSystem'));
 // The router's test kit would put a partial mock in Reanimated's place.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-contacts', () => ({}));
-jest.mock('expo-notifications', () => ({
-  setNotificationHandler: jest.fn(),
-  getLastNotificationResponse: () => null,
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-  addNotificationReceivedListener: () => ({ remove: jest.fn() }),
-  addPushTokenListener: () => ({ remove: jest.fn() }),
-}));
+jest.mock('expo-notifications', () => jest.requireActual('./fakes/notifications'));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(),
@@ -37,47 +32,42 @@ jest.mock('expo-location', () => {
   };
 });
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
-}
-
 test('the whole app on a phone: a failed launch, location, Back, the calendar and a saved meal', async () => {
   const listenForBack = jest.spyOn(BackHandler, 'addEventListener');
   openDatabaseAsync.mockRejectedValueOnce(new Error('disk I/O error'));
   renderRouter('./app');
   await act(async () => undefined);
   await screen.findByText('Your journal couldn’t be opened');
-  await press('Try again');
+  await pressControl('Try again');
 
-  await press('Allow location');
+  await pressControl('Allow location');
   await screen.findByText('Use your location?');
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
-  await press('Continue');
+  await pressControl('Continue');
   await screen.findByText('Location is on.');
 
-  await press('Continue without account');
-  await press('Log your first meal');
+  await pressControl('Continue without account');
+  await pressControl('Log your first meal');
   fireEvent.changeText(await screen.findByLabelText('Search places'), 'Little Olive Kitchen');
-  await press('Add a place by name');
+  await pressControl('Add a place by name');
   await screen.findByText('Use this place');
   await act(async () => expect(listenForBack.mock.lastCall[1]()).toBe(true));
   expect(screen.queryByText('Use this place')).toBeNull();
 
-  await press('Add a place by name');
-  await press('Use this place');
-  await press('Next');
-  await press('Gem', 'radio');
+  await pressControl('Add a place by name');
+  await pressControl('Use this place');
+  await pressControl('Next');
+  await pressControl('Gem', 'radio');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Marked as a gem');
 
-  await press('Pick a date');
+  await pressControl('Pick a date');
   const [calendar] = (Platform.OS === 'android' ? DateTimePickerAndroid.open : DateTimePicker).mock.lastCall;
   expect(calendar.maximumDate.toDateString()).toBe(new Date().toDateString());
   await act(async () => calendar.onValueChange({}, new Date(2024, 1, 29, 23, 59)));
-  if (Platform.OS === 'ios') await press('Use this date');
+  if (Platform.OS === 'ios') await pressControl('Use this date');
   await screen.findByText('29 Feb 2024');
 
-  await press('Save');
+  await pressControl('Save');
   await screen.findByText('Log again');
   expect(await readMeals(services().db)).toMatchObject([
     { verdict: 'gem', visitedOn: '2024-02-29', place: { name: 'Little Olive Kitchen', lat: 38.71, lng: -9.14 } },
