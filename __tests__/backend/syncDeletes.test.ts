@@ -2,10 +2,11 @@ import { serverSql } from '@/dev/serverSql';
 import { editMeal, editNote, labelledPhoto, labelledPicture, writeMeal } from '@/dev/sync/meals';
 import { answerWith, loseReply, unreachable } from '@/dev/sync/network';
 import { objectsOf } from '@/dev/sync/serverJournal';
+import { cleanUpPictures } from '@/lib/photos/cleanUp';
 import { deleteReview } from '@/lib/reviews/save';
 import { downloadAllPictures } from '@/lib/sync/downloads';
 import { isAllSynced } from '@/lib/sync/status';
-import { aMomentPasses, mealsOn, openPhone, photosOn, picturesOn, sync, twoPhones } from './support/phones';
+import { aMomentPasses, mealsOn, MINUTE, openPhone, photosOn, picturesOn, sync, twoPhones } from './support/phones';
 
 async function sharedMeal() {
   const [a, b] = await twoPhones();
@@ -169,4 +170,41 @@ test('a lost reply and further edits make one draft, not several', async () => {
   const meals = await mealsOn(a);
   expect(meals).toMatchObject([{ note: 'Second try', published: false }]);
   expect(await picturesOn(a, meals[0].id)).toEqual(['one', 'two']);
+});
+
+describe('a review deleted before its photo was uploaded', () => {
+  let author;
+  let otherPhone;
+  let reviewId;
+
+  async function cleanUpAfterGracePeriod() {
+    await cleanUpPictures({ ...author, clock: { now: () => Date.now() + MINUTE } });
+  }
+
+  beforeEach(async () => {
+    [author, otherPhone] = await twoPhones();
+    reviewId = (await writeMeal(author, { photos: ['one'] })).id;
+    author.network.on('/storage/', unreachable);
+    await expect(sync(author)).rejects.toThrow('errors.offline');
+    author.network.mend();
+    await sync(otherPhone);
+    await deleteReview(author, reviewId);
+    await cleanUpAfterGracePeriod();
+  });
+
+  test('uploads the photo if a later edit keeps the review as a draft', async () => {
+    otherPhone.time.ahead = MINUTE;
+    await editNote(otherPhone, reviewId, 'Edited after the delete');
+    await sync(otherPhone, author, otherPhone);
+
+    const [draft] = await mealsOn(otherPhone);
+    expect(await picturesOn(otherPhone, draft.id)).toEqual(['one']);
+  });
+
+  test('has its files removed once the delete has synced', async () => {
+    await sync(author);
+    await cleanUpAfterGracePeriod();
+
+    expect(await author.files.list('pictures')).toEqual([]);
+  });
 });

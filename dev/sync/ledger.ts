@@ -45,7 +45,7 @@ export function createLedger() {
     for (const [placeId, all] of groupBy(writes.reviews, (write) => write.placeId)) {
       const standing = live.filter((review) => review.placeId === placeId);
       const own = all.filter(({ id }) => id === all[0].id);
-      const firstDelete = own.filter((write) => !isLive(write)).sort((a, b) => a.updatedAt - b.updatedAt)[0];
+      const firstDelete = own.filter((write) => !isLive(write)).sort((a, b) => (isLater(a, b) ? 1 : -1))[0];
       if (!firstDelete) {
         assert.deepEqual(
           standing.find(({ id }) => id === all[0].id),

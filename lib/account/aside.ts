@@ -43,7 +43,7 @@ async function setJournalAside(tx: Transaction): Promise<void> {
   await run('UPDATE places SET ownerId = NULL, updatedAt = 0, dirty = 1 WHERE ownerId = ?');
 
   const photos = await tx.all<{ pictureId: string }>(
-    'SELECT pictureId FROM photosAside WHERE keptFor = ? AND deletedAt IS NULL',
+    'SELECT pictureId FROM photosAside WHERE keptFor = ? AND (deletedAt IS NULL OR (dirty AND remoteKey IS NULL))',
     [owner.id],
   );
   await holdPictures(

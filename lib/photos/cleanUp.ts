@@ -43,6 +43,9 @@ export function changePictureFiles<T>(services: Services, work: () => Promise<T>
   });
 }
 
+// Until a delete is pushed, the server may still move the photo to a draft, and then this device must upload it.
+const UNSYNCED_PICTURE_IDS = 'SELECT pictureId FROM photos WHERE dirty AND ownerId IS NOT NULL AND remoteKey IS NULL';
+
 // An original is kept while its edit renders or is part of a meal being written. Once that is saved, it goes.
 async function findUnused(db: Reader, now: Instant): Promise<string[]> {
   const unused = await db.all<{ id: string }>(
@@ -50,7 +53,7 @@ async function findUnused(db: Reader, now: Instant): Promise<string[]> {
        SELECT id, baseId FROM pictures
        WHERE state = 'rendering' OR createdAt > ? OR id IN (SELECT pictureId FROM pictureHolds))
      SELECT id FROM pictures
-     WHERE NOT ${PICTURE_IN_USE}
+     WHERE NOT ${PICTURE_IN_USE} AND id NOT IN (${UNSYNCED_PICTURE_IDS})
        AND id NOT IN (SELECT id FROM inHand UNION SELECT baseId FROM inHand WHERE baseId IS NOT NULL)`,
     [now - GRACE_MS],
   );
