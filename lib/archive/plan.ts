@@ -12,8 +12,8 @@ import { createNamer } from './fileNames';
 import { MEGABYTE, type ArchivedPicture, type Journal } from './format';
 import { readableFiles } from './readable';
 
-// jszip holds a whole part in memory, and the one before it may not have been collected yet.
-const PART_BYTES = 64 * MEGABYTE;
+// jszip buffers a whole part in memory, and up to two earlier parts may still await garbage collection.
+const PART_BYTES = 48 * MEGABYTE;
 
 /** What a meal's text may come to while it is turned into JSON. */
 const MEAL_BYTES = 8 * 1024;
