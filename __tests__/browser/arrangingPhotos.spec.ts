@@ -3,7 +3,7 @@ import { openNodeServices } from '@/dev/nodeServices';
 import { ownPlace } from '@/lib/places/records';
 import { logMeal } from '../archive/sampleJournal';
 import { button, expect, expectAccessible, sheet, tap, test, text } from './support/app';
-import { addPlates, fingers, middleOf, platesIn, saveAsGem, tiles } from './support/photos';
+import { addPlates, createTouchInput, middleOf, platesIn, saveAsGem, tiles } from './support/photos';
 
 const expectOrder = (page, order) => expect.poll(() => platesIn(tiles(page))).toEqual(order);
 const widthOf = async (element) => (await element.boundingBox()).width;
@@ -53,7 +53,7 @@ test('a swipe that starts on a tile scrolls the grid', async ({ newPhone }) => {
   const { page } = await newPhone({ hasTouch: true });
   await addPlates(page, 24);
   await expect(tiles(page).last()).not.toBeInViewport();
-  const touch = await fingers(page);
+  const touch = await createTouchInput(page);
   await touch.swipe({ x: 200, y: 700 }, { x: 200, y: 150 });
   await expect(tiles(page).last()).toBeInViewport();
 });
@@ -61,7 +61,7 @@ test('a swipe that starts on a tile scrolls the grid', async ({ newPhone }) => {
 test('dragging a tile to the bottom edge scrolls the grid', async ({ newPhone }) => {
   const { page } = await newPhone({ hasTouch: true });
   await addPlates(page, 24);
-  const touch = await fingers(page);
+  const touch = await createTouchInput(page);
   await touch.press(await middleOf(tiles(page).first()));
   await expectLifted(tiles(page).first());
   await touch.slide({ x: 320, y: 750 });
@@ -77,7 +77,7 @@ test('the carousel swipes and jumps, and the viewer zooms, turns and is pulled a
   const { page } = await newPhone({ hasTouch: true });
   await addPlates(page, 9);
   await saveAsGem(page);
-  const touch = await fingers(page);
+  const touch = await createTouchInput(page);
   const fullSize = () =>
     page.evaluate(
       () => new Set([...document.images].filter((image) => image.naturalWidth === 1200).map(({ src }) => src)).size,

@@ -4,7 +4,7 @@ import { chooseFiles } from '@/dev/browserJournal';
 import { meanDifference } from '@/dev/likeness';
 import { photoFile, pixelsOf, plate } from '@/dev/testPhotos';
 import { button, expect, expectAccessible, sheet, tap, test, text } from './support/app';
-import { addPlates, drawnFiles, fingers, middleOf, openPhotosStep, saveAsGem, tiles } from './support/photos';
+import { addPlates, drawnFiles, createTouchInput, middleOf, openPhotosStep, saveAsGem, tiles } from './support/photos';
 
 const tool = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 const choice = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -153,7 +153,7 @@ test('two fingers size and turn text', async ({ newPhone }) => {
   const { width } = await label.boundingBox();
   const { x, y } = await middleOf(label);
 
-  const touch = await fingers(page);
+  const touch = await createTouchInput(page);
   await touch.press({ x: x - 30, y }, { x: x + 30, y });
   await touch.slide({ x: x - 60, y: y - 60 }, { x: x + 60, y: y + 60 });
   await touch.slide({ x, y: y - 110 }, { x, y: y + 110 });

@@ -7,7 +7,7 @@ import { follow } from '@/lib/people/follows';
 import { syncOnce } from '@/lib/sync/run';
 import { button, expect, expectAccessible, sheet, tap, test, text } from './support/app';
 import { inboxTab, pageOf } from './support/inbox';
-import { fingers } from './support/photos';
+import { createTouchInput } from './support/photos';
 
 test('check 12: with the reaction notification off, a reaction fills the Inbox and sends no push', async ({
   newPhone,
@@ -84,7 +84,7 @@ test('the dot counts what is new, seeing reads it, and the Inbox pages and refre
   await inboxTab(page).click();
   await expect(page.getByRole('heading', { name: 'Recommendations' })).toBeInViewport({ ratio: 1 });
   await sendPlaces(mara, [theo], [inventPlace(mara, 'A latecomer')]);
-  const finger = await fingers(page);
+  const finger = await createTouchInput(page);
   await expect(async () => {
     await finger.press({ x: 200, y: 90 });
     await finger.slide({ x: 200, y: 330 });

@@ -69,8 +69,8 @@ export async function middleOf(element: Locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Real touches, which Playwright itself can only tap with. */
-export async function fingers(page: Page) {
+/** Dispatches touch events through CDP, because Playwright's touchscreen API supports only taps. */
+export async function createTouchInput(page: Page) {
   const session = await page.context().newCDPSession(page);
   let down = [];
   const send = (type, points) =>
