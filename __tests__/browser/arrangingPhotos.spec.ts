@@ -71,6 +71,9 @@ test('dragging a tile to the bottom edge scrolls the grid', async ({ newPhone })
     page,
     Array.from({ length: 24 }, (_, index) => (index + 1) % 24),
   );
+
+  await touch.swipe({ x: 200, y: 200 }, { x: 200, y: 750 });
+  await expect(tiles(page).first(), 'touch scrolling resumes after the drop').toBeInViewport();
 });
 
 test('the carousel swipes and jumps, and the viewer zooms, turns and is pulled away', async ({ newPhone }) => {

@@ -156,6 +156,8 @@ test('an old verdict shows in Nearby and on the Place page, and the wall pages d
   const [me, mara] = await newFriends('Alex', 'Mara');
   const { place } = await writeMeal(mara, { place: inventPlace(mara), dish: 'Brisket pho', visitedOn: '2021-03-04' });
   for (let count = 0; count < 44; count++) await writeMeal(mara, { dish: `Toast ${count}` });
+  // Rapid writes push timestamps ahead of the clock, and the wall caps a timestamp at its sync time.
+  await expect.poll(() => Date.now()).toBeGreaterThan(mara.clock.stamp());
   await syncOnce(mara);
   await sendPlaces(mara, [me], [place]);
 
@@ -167,7 +169,7 @@ test('an old verdict shows in Nearby and on the Place page, and the wall pages d
   await tap(page, 'Back');
 
   await openTab(page, 'Friends');
-  await button(page, /Toast/).first().hover();
+  await button(page, /Toast 43/).hover();
   await scrollUntilVisible(page, text(page, 'You’re all caught up'));
   await expect(button(page, /Recommended to you/)).toContainText('Brisket pho');
 
