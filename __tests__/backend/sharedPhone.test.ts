@@ -1,21 +1,19 @@
 import { signedOutDevice, signInDevice, signUpDevice, signUpOn } from '@/dev/accounts';
 import { editMeal, labelledPhoto, writeMeal } from '@/dev/sync/meals';
-import { createClock } from '@/lib/base/clock';
 import { signOut } from '@/lib/boot/accountExit';
 import { refreshInbox } from '@/lib/inbox/cache';
 import { addToList } from '@/lib/lists/entries';
 import { relabelList, STARTER_LIST_ID } from '@/lib/lists/lists';
 import { follow, refreshFriends } from '@/lib/people/follows';
-import { cleanUpPictures, GRACE_MS } from '@/lib/photos/cleanUp';
 import { picturePath } from '@/lib/photos/pictures';
 import { ownPlace } from '@/lib/places/records';
 import { startDraft } from '@/lib/reviews/drafts';
+import { deleteReview } from '@/lib/reviews/save';
 import { keepWork, readWorkInProgress } from '@/lib/reviews/workInProgress';
 import { syncOnce } from '@/lib/sync/run';
 import { dishesIn, journalOf, journalOn, writeJournal } from './support/journals';
+import { cleanUpAfterGracePeriod } from './support/phones';
 
-const cleanUpLater = (services) =>
-  cleanUpPictures({ ...services, clock: createClock(() => Date.now() + 2 * GRACE_MS) });
 const leaveUnfinished = (services, dish, photos = []) =>
   services.db.write((tx) => keepWork(tx, { ...startDraft(services), dish, photos }));
 const unfinishedOn = async ({ db }) => (await readWorkInProgress(db)).map(({ dish }) => dish);
@@ -72,7 +70,7 @@ test('the journal can be removed at sign-out only once it is synced, and then co
 
   await syncOnce(services);
   await signOut(services, { removeJournal: true });
-  await cleanUpLater(services);
+  await cleanUpAfterGracePeriod(services);
   expect(await journalOn(services)).toEqual({
     meals: [],
     photos: [],
@@ -105,7 +103,7 @@ test('another account on the same phone gets only what has no owner, and the fir
 
   const theo = await signUpOn(services);
   await syncOnce(services);
-  await cleanUpLater(services);
+  await cleanUpAfterGracePeriod(services);
   const theosJournal = await journalOn(services);
   expect(theosJournal).toMatchObject({
     meals: [{ dish: 'Nobody’s', place: place.name, audience: 'private' }],
@@ -121,4 +119,15 @@ test('another account on the same phone gets only what has no owner, and the fir
   expect(await services.files.exists(picturePath(unsavedPhoto.pictureId, 'full'))).toBe(true);
   await syncOnce(services);
   expect([await journalOf(mara), await journalOf(theo)]).toEqual([marasJournal, theosJournal]);
+});
+
+test('switching accounts retains the files of a pending upload whose delete has not synced', async () => {
+  const { services } = await signUpDevice();
+  const { id, photos } = await writeMeal(services, { photos: ['pending'] });
+  await deleteReview(services, id);
+  await signOut(services);
+  await signUpOn(services);
+  await cleanUpAfterGracePeriod(services);
+
+  expect(await services.files.exists(picturePath(photos[0].pictureId, 'full'))).toBe(true);
 });

@@ -2,11 +2,20 @@ import { serverSql } from '@/dev/serverSql';
 import { editMeal, editNote, labelledPhoto, labelledPicture, writeMeal } from '@/dev/sync/meals';
 import { answerWith, loseReply, unreachable } from '@/dev/sync/network';
 import { objectsOf } from '@/dev/sync/serverJournal';
-import { cleanUpPictures } from '@/lib/photos/cleanUp';
 import { deleteReview } from '@/lib/reviews/save';
 import { downloadAllPictures } from '@/lib/sync/downloads';
 import { isAllSynced } from '@/lib/sync/status';
-import { aMomentPasses, mealsOn, MINUTE, openPhone, photosOn, picturesOn, sync, twoPhones } from './support/phones';
+import {
+  aMomentPasses,
+  cleanUpAfterGracePeriod,
+  mealsOn,
+  MINUTE,
+  openPhone,
+  photosOn,
+  picturesOn,
+  sync,
+  twoPhones,
+} from './support/phones';
 
 async function sharedMeal() {
   const [a, b] = await twoPhones();
@@ -177,10 +186,6 @@ describe('a review deleted before its photo was uploaded', () => {
   let otherPhone;
   let reviewId;
 
-  async function cleanUpAfterGracePeriod() {
-    await cleanUpPictures({ ...author, clock: { now: () => Date.now() + MINUTE } });
-  }
-
   beforeEach(async () => {
     [author, otherPhone] = await twoPhones();
     reviewId = (await writeMeal(author, { photos: ['one'] })).id;
@@ -189,7 +194,7 @@ describe('a review deleted before its photo was uploaded', () => {
     author.network.mend();
     await sync(otherPhone);
     await deleteReview(author, reviewId);
-    await cleanUpAfterGracePeriod();
+    await cleanUpAfterGracePeriod(author);
   });
 
   test('uploads the photo if a later edit keeps the review as a draft', async () => {
@@ -203,7 +208,7 @@ describe('a review deleted before its photo was uploaded', () => {
 
   test('has its files removed once the delete has synced', async () => {
     await sync(author);
-    await cleanUpAfterGracePeriod();
+    await cleanUpAfterGracePeriod(author);
 
     expect(await author.files.list('pictures')).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import type { Transaction } from '@/lib/db/database';
 import { listEntriesTable, listsTable, photosTable, placesTable, reviewsTable } from '@/lib/db/tables';
 import { ensureStarterList, STARTER_LIST_ID } from '@/lib/lists/lists';
-import { holdPictures } from '@/lib/photos/pictures';
+import { holdPictures, PHOTO_MAY_NEED_UPLOAD } from '@/lib/photos/pictures';
 
 export const JOURNAL_TABLES = [placesTable, reviewsTable, photosTable, listsTable, listEntriesTable];
 
@@ -43,7 +43,7 @@ async function setJournalAside(tx: Transaction): Promise<void> {
   await run('UPDATE places SET ownerId = NULL, updatedAt = 0, dirty = 1 WHERE ownerId = ?');
 
   const photos = await tx.all<{ pictureId: string }>(
-    'SELECT pictureId FROM photosAside WHERE keptFor = ? AND (deletedAt IS NULL OR (dirty AND remoteKey IS NULL))',
+    `SELECT pictureId FROM photosAside WHERE keptFor = ? AND (deletedAt IS NULL OR ${PHOTO_MAY_NEED_UPLOAD})`,
     [owner.id],
   );
   await holdPictures(

@@ -3,7 +3,7 @@ import type { Instant } from '@/lib/base/types';
 import type { Reader } from '@/lib/db/database';
 import { ANY_OF, anyOf } from '@/lib/db/driver';
 import type { Services } from '@/lib/services';
-import { arrivalPath, ARRIVALS_FOLDER, PICTURE_IN_USE, PICTURES_FOLDER } from './pictures';
+import { arrivalPath, ARRIVALS_FOLDER, PHOTO_MAY_NEED_UPLOAD, PICTURE_IN_USE, PICTURES_FOLDER } from './pictures';
 import { pictureFiles } from './store';
 
 /** Long enough for a new picture to be referred to. Undo needs none: a draft holds what it has had. */
@@ -43,9 +43,6 @@ export function changePictureFiles<T>(services: Services, work: () => Promise<T>
   });
 }
 
-// Until a delete is pushed, the server may still move the photo to a draft, and then this device must upload it.
-const UNSYNCED_PICTURE_IDS = 'SELECT pictureId FROM photos WHERE dirty AND ownerId IS NOT NULL AND remoteKey IS NULL';
-
 // An original is kept while its edit renders or is part of a meal being written. Once that is saved, it goes.
 async function findUnused(db: Reader, now: Instant): Promise<string[]> {
   const unused = await db.all<{ id: string }>(
@@ -53,7 +50,7 @@ async function findUnused(db: Reader, now: Instant): Promise<string[]> {
        SELECT id, baseId FROM pictures
        WHERE state = 'rendering' OR createdAt > ? OR id IN (SELECT pictureId FROM pictureHolds))
      SELECT id FROM pictures
-     WHERE NOT ${PICTURE_IN_USE} AND id NOT IN (${UNSYNCED_PICTURE_IDS})
+     WHERE NOT ${PICTURE_IN_USE} AND id NOT IN (SELECT pictureId FROM photos WHERE ${PHOTO_MAY_NEED_UPLOAD})
        AND id NOT IN (SELECT id FROM inHand UNION SELECT baseId FROM inHand WHERE baseId IS NOT NULL)`,
     [now - GRACE_MS],
   );

@@ -57,6 +57,12 @@ export const PICTURE_IN_USE = `(
   EXISTS (SELECT 1 FROM photos WHERE photos.pictureId = pictures.id AND photos.deletedAt IS NULL)
   OR pictures.id IN (SELECT pictureId FROM pictureHolds))`;
 
+/**
+ * SQL for a row of `photos`, tombstones included: its picture files must be retained. Until a delete is pushed, the
+ * server may still move the photo to a draft, and then this device must upload it.
+ */
+export const PHOTO_MAY_NEED_UPLOAD = '(dirty AND ownerId IS NOT NULL AND remoteKey IS NULL)';
+
 /** Those of these pictures that are no longer waiting to be re-encoded. */
 export async function readArrived(db: Reader, pictureIds: readonly string[]): Promise<Set<string>> {
   const arriving = await db.all<{ id: string }>(`SELECT id FROM pictures WHERE state = 'arriving'`);

@@ -5,6 +5,7 @@ import { createNetwork } from '@/dev/sync/network';
 import { createClock } from '@/lib/base/clock';
 import { readWhere } from '@/lib/db/table';
 import { photosTable, reviewsTable } from '@/lib/db/tables';
+import { cleanUpPictures, GRACE_MS } from '@/lib/photos/cleanUp';
 import { fetchPicture } from '@/lib/sync/downloads';
 import { syncOnce } from '@/lib/sync/run';
 
@@ -37,6 +38,9 @@ export async function sync(...phones: Phone[]) {
 
 /** So that what happens next is plainly later, on any phone. */
 export const aMomentPasses = () => new Promise((resolve) => setTimeout(resolve, 25));
+
+export const cleanUpAfterGracePeriod = (services) =>
+  cleanUpPictures({ ...services, clock: createClock(() => Date.now() + 2 * GRACE_MS) });
 
 export const mealsOn = ({ db }: Phone) =>
   readWhere(db, reviewsTable, 'deletedAt IS NULL ORDER BY published DESC, createdAt');
