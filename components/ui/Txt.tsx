@@ -27,7 +27,12 @@ export function Txt({ variant = 'body', color = USUAL_COLORS[variant] ?? 'fgStro
 
 const styles = StyleSheet.create({
   ...typeScale,
-  // textAlign keeps right-to-left text aligned with adjacent rows. minWidth gives the web the native default.
-  base: { textAlign: 'left', minWidth: 0 },
+  base: {
+    // Keeps right-to-left text aligned with adjacent rows.
+    textAlign: 'left',
+    // The native defaults, which differ on the web.
+    minWidth: 0,
+    flexShrink: 0,
+  },
   center: { textAlign: 'center' },
 });

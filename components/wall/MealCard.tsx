@@ -69,10 +69,7 @@ export const MealCard = memo(function MealCard({ meal, author, reactions = 0, ex
             <Txt variant="caption" numberOfLines={1} style={styles.author}>
               {author?.displayName ?? t('common.you')}
             </Txt>
-            <Txt
-              variant="caption"
-              style={styles.visitDetails}
-            >{` · ${dotted(recentDate(meal.visitedOn, today), distanceLabel(place, fix))}`}</Txt>
+            <Txt variant="caption">{` · ${dotted(recentDate(meal.visitedOn, today), distanceLabel(place, fix))}`}</Txt>
           </View>
           {reactions > 0 && (
             <View role="img" aria-label={t('journal.counts.reaction', { count: reactions })} style={styles.reactions}>
@@ -97,6 +94,5 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   byline: { flexDirection: 'row', overflow: 'hidden' },
   author: { flexShrink: 1 },
-  visitDetails: { flexShrink: 0 },
   reactions: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });
