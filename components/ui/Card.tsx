@@ -7,7 +7,6 @@ interface Props {
   children: ReactNode;
   onPress?(): void;
   onLongPress?(): void;
-  label?: string;
   /** No padding, for content that runs to the edge. */
   flush?: boolean;
   /** For the one card on a screen that matters most. */
@@ -15,14 +14,14 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, onLongPress, label, flush, glowing, style }: Props) {
+export function Card({ children, onPress, onLongPress, flush, glowing, style }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const lit = glowing && { ...glow(colors[glowing]), borderColor: alpha(colors[glowing], 0.45) };
   const look = [styles.card, flush ? styles.flush : styles.padded, lit, style];
   if (!onPress) return <View style={look}>{children}</View>;
   return (
-    <Tap label={label} onPress={() => onPress()} onLongPress={onLongPress} style={look}>
+    <Tap onPress={() => onPress()} onLongPress={onLongPress} style={look}>
       {children}
     </Tap>
   );

@@ -22,6 +22,7 @@ interface Props {
 
 interface ResultListProps extends Pick<Props, 'header' | 'onRefresh'> {
   results: MealResults;
+  reactionCounts: Record<string, number>;
   emptyState: ReactElement | null;
   onEndReached(): void;
 }
@@ -29,9 +30,9 @@ interface ResultListProps extends Pick<Props, 'header' | 'onRefresh'> {
 const getVisitMonth = (meal: Meal | undefined) => meal?.visitedOn.slice(0, 7);
 
 // Memoized, so that a keystroke does not re-render the previous results before its query starts.
-const ResultList = memo(function ResultList({ results, header, emptyState, onEndReached, onRefresh }: ResultListProps) {
+const ResultList = memo(function ResultList(props: ResultListProps) {
+  const { results, reactionCounts, header, emptyState, onEndReached, onRefresh } = props;
   const listRef = useRef<FlatList<Meal>>(null);
-  const reactionCounts = useReactionCounts();
   const searchText = results.query?.text;
   useScrollToTop(listRef);
 
@@ -61,11 +62,13 @@ const ResultList = memo(function ResultList({ results, header, emptyState, onEnd
 /** The user's own meals as cards under month headings. */
 export function MealList({ query, empty, header, onRefresh }: Props) {
   const live = useMeals(query);
+  const reactionCounts = useReactionCounts();
   return (
     <Loaded padded live={live} skeleton={<Skeleton count={2} height={280} />}>
       {(results) => (
         <ResultList
           results={results}
+          reactionCounts={reactionCounts}
           header={header}
           emptyState={results.meals.length === 0 ? empty(results.query) : null}
           onEndReached={live.loadMore}
