@@ -84,11 +84,9 @@ test('the dot counts what is new, seeing reads it, and the Inbox pages and refre
   await inboxTab(page).click();
   await expect(page.getByRole('heading', { name: 'Recommendations' })).toBeInViewport({ ratio: 1 });
   await sendPlaces(mara, [theo], [inventPlace(mara, 'A latecomer')]);
-  const finger = await createTouchInput(page);
+  const touch = await createTouchInput(page);
   await expect(async () => {
-    await finger.press({ x: 200, y: 90 });
-    await finger.slide({ x: 200, y: 330 });
-    await finger.lift();
+    await touch.swipe({ x: 200, y: 90 }, { x: 200, y: 330 });
     await expect(text(page, 'A latecomer')).toBeVisible({ timeout: 2000 });
   }).toPass({ timeout: 15_000 });
   await expect(text(page, '1 new')).toBeVisible();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { signUpDevice } from '@/dev/accounts';
 import { signIn } from '@/dev/browserAccount';
+import { chooseFiles } from '@/dev/browserJournal';
 import { serverSql } from '@/dev/serverSql';
 import { writeMeal } from '@/dev/sync/meals';
 import { platePhotos } from '@/dev/testPhotos';
@@ -25,8 +26,7 @@ async function holdRequests(page: Page, pattern: string, after = 0) {
 async function logMealWithPhotos(page: Page, count: number) {
   await tap(page, 'Log a meal');
   await addPlaceByName(page, 'Forno Basso', '38.714, -9.139');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Add photos')]);
-  await chooser.setFiles(await platePhotos(count));
+  await chooseFiles(page, 'Add photos', await platePhotos(count));
   await expect(tiles(page).locator('img')).toHaveCount(count);
   await tap(page, 'Next');
   await fillDetails(page, { dish: 'Margherita' });

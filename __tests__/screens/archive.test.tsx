@@ -13,7 +13,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('@/hooks/useLeaveGuard');
 
-const PATIENCE = { timeout: 20_000 };
+const WAIT_OPTIONS = { timeout: 20_000 };
 const zipsOnDisk = () => [...disk.keys()].filter((uri) => uri.endsWith('.zip'));
 
 beforeEach(emptyDisk);
@@ -23,9 +23,9 @@ test('what goes to the share sheet restores on a new phone', async () => {
   await fillSample(services());
   const journal = await snapshot(services());
   render(<DataScreen />);
-  await screen.findByText('4 photos', {}, PATIENCE);
+  await screen.findByText('4 photos', {}, WAIT_OPTIONS);
   fireEvent.press(screen.getByRole('button', { name: 'Export data' }));
-  await screen.findByRole('button', { name: /^Save again/, disabled: false }, PATIENCE);
+  await screen.findByRole('button', { name: /^Save again/, disabled: false }, WAIT_OPTIONS);
   const [[shared, { mimeType }]] = shareAsync.mock.calls;
   expect([shared, mimeType]).toEqual([zipsOnDisk()[0], 'application/zip']);
   screen.unmount();
@@ -37,9 +37,9 @@ test('what goes to the share sheet restores on a new phone', async () => {
   chosen.write(zip);
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: chosen.uri, name: chosen.name, size: chosen.size }] });
   render(<DataScreen />);
-  await screen.findByText('0 photos', {}, PATIENCE);
+  await screen.findByText('0 photos', {}, WAIT_OPTIONS);
   fireEvent.press(screen.getByRole('button', { name: 'Restore from an export' }));
-  await screen.findByText('Journal restored', {}, PATIENCE);
+  await screen.findByText('Journal restored', {}, WAIT_OPTIONS);
   expect(await snapshot(services())).toEqual(journal);
 });
 
@@ -50,4 +50,16 @@ test('a zip that was cut short goes at once, and a shared one at the next launch
   expect(zipsOnDisk()).toHaveLength(1);
   forgetSharedZips();
   expect(zipsOnDisk()).toEqual([]);
+});
+
+test('leaving the screen deletes the document picker cache', async () => {
+  await openServices();
+  const cachedArchive = new File(Paths.cache, 'DocumentPicker', 'archive.zip');
+  cachedArchive.create({ intermediates: true });
+  render(<DataScreen />);
+  await screen.findByText('0 photos', {}, WAIT_OPTIONS);
+  expect(cachedArchive.exists).toBe(true);
+
+  screen.unmount();
+  expect(cachedArchive.exists).toBe(false);
 });

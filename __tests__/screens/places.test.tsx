@@ -1,10 +1,11 @@
 import { router, Stack } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import PlaceRoute from '@/app/place/[id]';
 import EditPlaceRoute from '@/app/place/edit';
 import { openServices, services } from '@/lib/boot/services';
 import { keepPlaces, ownPlace } from '@/lib/places/records';
+import { pressControl } from './support/controls';
 
 jest.mock('expo-file-system', () => jest.requireActual('./fakes/fileSystem'));
 jest.mock('expo-notifications', () => ({}));
@@ -19,11 +20,6 @@ const routes = {
   'place/edit': EditPlaceRoute,
 };
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 test('the Place page follows the hours and the closure entered in its editor', async () => {
   await openServices();
   const place = ownPlace(services().newId(), {
@@ -36,15 +32,15 @@ test('the Place page follows the hours and the closure entered in its editor', a
   expect(await screen.findByText('4 Mill Lane')).toBeOnTheScreen();
   expect(screen.getByText('Hours unknown')).toBeOnTheScreen();
 
-  await press('Add hours');
-  await press('24 hours');
-  await press('Save');
+  await pressControl('Add hours');
+  await pressControl('24 hours');
+  await pressControl('Save');
   expect(await screen.findByText('Open now')).toBeOnTheScreen();
   expect(screen.getByText('Mon–Sun')).toBeOnTheScreen();
 
-  await press('Edit place');
-  await press(/^Permanently closed/, 'switch');
-  await press('Save');
+  await pressControl('Edit place');
+  await pressControl(/^Permanently closed/, 'switch');
+  await pressControl('Save');
   await screen.findByRole('button', { name: 'Add to list' });
   expect(await screen.findByText('Permanently closed')).toBeOnTheScreen();
   expect(screen.queryByText('Open now')).toBeNull();

@@ -1,4 +1,4 @@
-// Renders each route of a build without server settings on its native components.
+// Renders the journal, list, map and settings routes on native components, in a build without server settings.
 import { act, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { fillSample } from '@/__tests__/archive/sampleJournal';
 // Importing the root layout opens the database.
