@@ -73,7 +73,8 @@ const useStyles = themedStyles((c) => ({
   danger: tint(c.hazard),
   plain: { minHeight: sizes.touch },
   small: { minHeight: sizes.touch, gap: 6, paddingHorizontal: 14, borderRadius: radius.round },
-  grow: { flex: 1 },
+  // The reduced padding fits an icon and a nine-letter label in half of a 320-point row.
+  grow: { flex: 1, paddingHorizontal: space.tight },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 }));
